@@ -1,0 +1,36 @@
+import type { Language, StreamErrorCode } from '@temavia/contract';
+import type { z } from 'zod';
+
+export type TaskName =
+  'syllabus' | 'stops' | 'translation' | 'photo' | 'report';
+
+export interface ModelCall {
+  task: TaskName;
+  /** Fixed on the server: never holds a learner's text. */
+  instructions: string;
+  /** Sent as JSON, so that a learner's text stays data. */
+  input: unknown;
+  replySchema: z.ZodType;
+  maxOutputTokens: number;
+  jpeg?: Uint8Array;
+  signal: AbortSignal;
+}
+
+export interface SpeechCall {
+  wav: Uint8Array;
+  language: Language;
+  signal: AbortSignal;
+}
+
+export interface Model {
+  /** Yields the reply's JSON text as it is written. */
+  write(call: ModelCall): AsyncIterable<string>;
+  /** Absent when no speech model is configured. */
+  transcribe?(call: SpeechCall): Promise<string>;
+}
+
+export class ModelError extends Error {
+  constructor(readonly code: StreamErrorCode) {
+    super(`The model call ended as ${code}`);
+  }
+}

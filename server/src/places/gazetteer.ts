@@ -1,0 +1,8 @@
+import type { Bbox, CityMatch, Language, PlaceMatch } from '@temavia/contract';
+
+export interface Gazetteer {
+  findCity(query: string, lang: Language): Promise<CityMatch | null>;
+  /** `names` are different names of one place, the most trusted first. */
+  findPlace(names: string[], bbox: Bbox): Promise<PlaceMatch | null>;
+  counts(): Promise<{ cities: number; places: number }>;
+}
