@@ -14,6 +14,13 @@ export interface ModelCall {
   maxOutputTokens: number;
   jpeg?: Uint8Array;
   signal: AbortSignal;
+  /** Called with the provider's own count, where it gives one. */
+  onUsage?(usage: TokenUsage): void;
+}
+
+export interface TokenUsage {
+  inputTokens: number;
+  outputTokens: number;
 }
 
 export interface SpeechCall {
@@ -32,5 +39,12 @@ export interface Model {
 export class ModelError extends Error {
   constructor(readonly code: StreamErrorCode) {
     super(`The model call ended as ${code}`);
+  }
+}
+
+/** The model answered, but not in the shape asked for: worth one more try. */
+export class MalformedReply extends ModelError {
+  constructor() {
+    super('unavailable');
   }
 }
