@@ -1,0 +1,32 @@
+import type { Translation } from './entities';
+
+export const CONVERSATION_GAP_MS = 5 * 60_000;
+
+type Turn = Pick<
+  Translation,
+  'journeyId' | 'sourceLang' | 'targetLang' | 'createdAt'
+>;
+
+export function continuesConversation(previous: Turn, next: Turn): boolean {
+  const languages = [previous.sourceLang, previous.targetLang];
+  return (
+    previous.journeyId === next.journeyId &&
+    languages.includes(next.sourceLang) &&
+    languages.includes(next.targetLang) &&
+    Date.parse(next.createdAt) - Date.parse(previous.createdAt) <=
+      CONVERSATION_GAP_MS
+  );
+}
+
+/** Splits translations, oldest first, into runs between the same two languages. */
+export function groupConversations<T extends Turn>(turns: T[]): [T, ...T[]][] {
+  const conversations: [T, ...T[]][] = [];
+  for (const turn of turns) {
+    const current = conversations.at(-1);
+    const previous = current?.at(-1);
+    if (current && previous && continuesConversation(previous, turn))
+      current.push(turn);
+    else conversations.push([turn]);
+  }
+  return conversations;
+}

@@ -1,0 +1,53 @@
+import { isPinned, toRadians, type MaybePoint } from '@temavia/contract';
+
+export interface CoverStop extends MaybePoint {
+  visited: boolean;
+}
+
+/** A position from 0 to 1 on each axis. */
+export interface CoverDot {
+  x: number;
+  y: number;
+  filled: boolean;
+}
+
+/** From the city's position, so that it is the same in every language. */
+export function citySeed({ lat, lon }: { lat: number; lon: number }): number {
+  return Math.abs(Math.round(lat * 10) * 7919 + Math.round(lon * 10) * 104_729);
+}
+
+function stretch(values: number[]): (value: number) => number {
+  const low = Math.min(...values);
+  const span = Math.max(...values) - low;
+  return value => (span === 0 ? 0.5 : (value - low) / span);
+}
+
+const DECORATIVE_DOTS = 5;
+
+function decorativeDots(seed: number, visitedShare: number): CoverDot[] {
+  return Array.from({ length: DECORATIVE_DOTS }, (_, index) => ({
+    x: index / (DECORATIVE_DOTS - 1),
+    y: ((index + seed) % 2) * 0.55 + (((seed * (index + 3)) % 97) / 97) * 0.45,
+    filled: index < Math.round(visitedShare * DECORATIVE_DOTS),
+  }));
+}
+
+export function coverDots(stops: CoverStop[], seed: number): CoverDot[] {
+  const pins = stops.filter(isPinned);
+  const [first, second] = pins;
+  if (!first || !second) {
+    return decorativeDots(
+      seed,
+      stops.filter(stop => stop.visited).length / (stops.length || 1),
+    );
+  }
+  // The sine keeps a route across the antimeridian in one piece.
+  const easting = (lon: number) => Math.sin(toRadians(lon - first.lon));
+  const toX = stretch(pins.map(pin => easting(pin.lon)));
+  const toY = stretch(pins.map(pin => -pin.lat));
+  return pins.map(pin => ({
+    x: toX(easting(pin.lon)),
+    y: toY(-pin.lat),
+    filled: pin.visited,
+  }));
+}
