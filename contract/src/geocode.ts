@@ -1,5 +1,21 @@
 import { z } from 'zod';
 import { bboxSchema, latitudeSchema, longitudeSchema } from './geography';
+import { languageSchema } from './learner';
+import { LIMITS } from './limits';
+import { requiredText } from './text';
+
+const commaSeparatedBbox = z
+  .string()
+  .regex(/^( *[^, ]+ *,){3} *[^, ]+ *$/, 'must be west,south,east,north')
+  .transform(text => text.split(',').map(Number))
+  .pipe(bboxSchema);
+
+/** With `bbox` it asks for a place inside the box; without, for a city. */
+export const geocodeQuerySchema = z.object({
+  q: requiredText(LIMITS.placeCharacters),
+  lang: languageSchema.default('en'),
+  bbox: commaSeparatedBbox.optional(),
+});
 
 export const placeMatchSchema = z.object({
   name: z.string(),

@@ -1,0 +1,5 @@
+import { foldedWords, umlautSpellings } from '../fold';
+
+export function placeKeysOf(name: string): string[] {
+  return umlautSpellings(name).map(spelling => foldedWords(spelling).join(''));
+}
