@@ -1,3 +1,4 @@
+export * from './audio';
 export * from './errors';
 export * from './geocode';
 export * from './geography';

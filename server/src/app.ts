@@ -6,6 +6,10 @@ import { ApiError } from './http/apiError';
 import { replyWithError } from './http/errors';
 import { requestLog, type NodeEnv } from './http/requestLog';
 import type { ModelGateway } from './model/gateway';
+import { photoRoutes } from './routes/photo';
+import { reportRoutes } from './routes/report';
+import { translateRoutes } from './routes/translate';
+import { createUploadGate } from './uploads/uploadGate';
 
 interface Dependencies {
   config: Config;
@@ -14,9 +18,14 @@ interface Dependencies {
   log: Logger;
 }
 
-export function createApp({ log }: Dependencies) {
+export function createApp({ config, gateway, log }: Dependencies) {
+  const admit = createUploadGate(config);
+
   return new Hono<NodeEnv>()
     .use(requestLog(log))
+    .route('/translate', translateRoutes(gateway, admit))
+    .route('/photo', photoRoutes(gateway, admit))
+    .route('/report', reportRoutes(gateway, admit))
     .notFound(() => {
       throw new ApiError('not_found', 'There is no such endpoint.');
     })

@@ -1,15 +1,20 @@
-import type { Language, PhotoRequest } from '@temavia/contract';
+import {
+  LIMITS,
+  passageSchema,
+  textUpTo,
+  type Language,
+  type PhotoRequest,
+} from '@temavia/contract';
 import { z } from 'zod';
 import { LANGUAGE_NAMES } from './languageNames';
 
 export type PhotoInput = PhotoRequest;
 
 export const photoDraftSchema = z.object({
-  accepted: z.boolean(),
-  answer: z.string().trim().refine(Boolean),
+  answer: passageSchema,
   /** Empty where there is nothing honest to say, as is `significance`. */
-  period: z.string().trim(),
-  significance: z.string().trim(),
+  period: textUpTo(LIMITS.passageCharacters),
+  significance: textUpTo(LIMITS.passageCharacters),
 });
 export type PhotoDraft = z.infer<typeof photoDraftSchema>;
 
@@ -46,7 +51,7 @@ export function photoTask(input: PhotoInput, jpeg: Uint8Array) {
     instructions: instructionsFor(input.nativeLang),
     input,
     replySchema: photoDraftSchema,
-    maxOutputTokens: 2500,
+    maxOutputTokens: 1000,
     jpeg,
   } as const;
 }

@@ -27,7 +27,6 @@ export const highlightKey = (day: number) => `day${day}`;
 
 export function reportDraftSchema(highlightDays: number[]) {
   return z.object({
-    accepted: z.boolean(),
     discoveries: z
       .array(z.object({ evidence: z.array(z.string()), text: passageSchema }))
       .min(1),
@@ -81,7 +80,7 @@ export function reportTask(input: ReportInput) {
     instructions: instructionsFor(input),
     input,
     replySchema: reportDraftSchema(input.highlightDays),
-    // The prompt asks for about 1,100 tokens. The rest is room for reasoning.
-    maxOutputTokens: 3500,
+    // The prompt asks for about 1,100, which a usual model writes in 20 s.
+    maxOutputTokens: 1800,
   } as const;
 }

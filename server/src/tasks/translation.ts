@@ -5,7 +5,6 @@ import { LANGUAGE_NAMES } from './languageNames';
 export type TranslationInput = TranslateTextRequest;
 
 export const translationDraftSchema = z.object({
-  accepted: z.boolean(),
   translation: z.string().trim().refine(Boolean),
   /** Empty unless the target is Chinese, Japanese or Korean. */
   reading: z.string().trim(),
@@ -60,6 +59,6 @@ export function translationTask({ source, target, text }: TranslationInput) {
     input: { source, target, text },
     replySchema: translationDraftSchema,
     // A full box of Chinese put into Japanese, with its reading, is the longest.
-    maxOutputTokens: 1500 + 4 * text.length,
+    maxOutputTokens: 200 + 5 * text.length,
   } as const;
 }
