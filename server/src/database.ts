@@ -2,10 +2,14 @@ import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 
-export function createPool(databaseUrl: string): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  options?: pg.PoolConfig,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 5000,
+    ...options,
   });
   // An idle connection that PostgreSQL drops is replaced by the next query.
   pool.on('error', () => {});

@@ -28,6 +28,7 @@ export interface ModelGateway {
   /** One attempt that reports each field, unvalidated, as it is written. */
   stream(question: Question, onField: FieldListener): Promise<void>;
   transcribe(call: SpeechCall): Promise<string>;
+  hasWaitingCalls(): boolean;
 }
 
 /** Short calls, with someone standing by for the answer, go first. */
@@ -101,6 +102,7 @@ export function createModelGateway(
 
   return {
     stream,
+    hasWaitingCalls: () => queue.size > 0,
 
     ask: question =>
       askOnce(question).catch(error => {

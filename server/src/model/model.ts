@@ -37,7 +37,11 @@ export interface Model {
 }
 
 export class ModelError extends Error {
-  constructor(readonly code: StreamErrorCode) {
+  constructor(
+    readonly code: StreamErrorCode,
+    /** For the operator's model check. It is never sent to a caller. */
+    readonly providerStatus?: number,
+  ) {
     super(`The model call ended as ${code}`);
   }
 }

@@ -1,12 +1,20 @@
-import { passageSchema, type Language, type Profile } from '@temavia/contract';
+import {
+  passageSchema,
+  type Bbox,
+  type Language,
+  type Point,
+  type Profile,
+  type RouteRequest,
+} from '@temavia/contract';
 import { z } from 'zod';
 
 /** What both of a route's tasks are told about the trip. */
 export interface Trip {
   city: string;
   region?: string;
-  /** In English. */
-  country?: string;
+  countryCode?: string;
+  /** Tells namesakes apart. */
+  centre: Point;
   topic: string;
   profile: Profile;
   nativeLang: Language;
@@ -15,4 +23,35 @@ export interface Trip {
   openQuestions?: string[];
 }
 
+function centreOf([west, south, east, north]: Bbox): Point {
+  const lon = (west + east) / 2 + (west > east ? 180 : 0);
+  const rounded = (degrees: number) => Number(degrees.toFixed(2));
+  return {
+    lat: rounded((south + north) / 2),
+    lon: rounded(lon > 180 ? lon - 360 : lon),
+  };
+}
+
+export function tripOf(request: RouteRequest): Trip {
+  const { bbox, days, held, startDate, ...told } = request;
+  return { ...told, centre: centreOf(bbox), dayCount: days };
+}
+
+const FULL_DATE = new Intl.DateTimeFormat('en-GB', {
+  dateStyle: 'full',
+  timeZone: 'UTC',
+});
+
+/** Spells out the weekday, since models work it out badly. */
+export function dateOfDay({ startDate }: RouteRequest, dayIndex: number) {
+  if (!startDate) return undefined;
+  const date = new Date(startDate);
+  date.setUTCDate(date.getUTCDate() + dayIndex);
+  return FULL_DATE.format(date);
+}
+
 export const fewPassages = z.array(passageSchema).min(1).max(4);
+
+/** A required key for each part: in an array, models repeat and skip slots. */
+export const keyedSchema = (parts: { key: string }[], part: z.ZodType) =>
+  z.object(Object.fromEntries(parts.map(({ key }) => [key, part])));
