@@ -5,15 +5,19 @@ export const fileBytesSchema = z
   .transform(async file => new Uint8Array(await file.arrayBuffer()));
 
 /** Undoes what forms do to text: CRLF line breaks, and blanks for "not given". */
-export function formOf<Schema extends z.ZodType>(fields: Schema) {
+export function formOf<Schema extends z.ZodObject>(fields: Schema) {
+  function restored(field: z.ZodType, value: unknown) {
+    if (typeof value !== 'string') return value;
+    if (field instanceof z.ZodOptional && !value.trim()) return undefined;
+    return value.replaceAll('\r\n', '\n');
+  }
+
   return z.preprocess(
     (form: Record<string, unknown>) =>
       Object.fromEntries(
-        Object.entries(form).map(([name, value]) => [
+        Object.entries(fields.shape).map(([name, field]) => [
           name,
-          typeof value === 'string'
-            ? value.replaceAll('\r\n', '\n').trim() || undefined
-            : value,
+          restored(field, form[name]),
         ]),
       ),
     fields,
