@@ -4,7 +4,13 @@ const {
 } = require('./scripts/phoneSettings.cjs');
 
 module.exports = api => ({
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Told the runtime's version, Babel shares its newer helpers between modules.
+      { enableBabelRuntime: require('@babel/runtime/package.json').version },
+    ],
+  ],
   plugins: [
     [
       'transform-define',
