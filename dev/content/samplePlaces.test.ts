@@ -1,17 +1,13 @@
-import { isPinned } from '@temavia/contract';
 import { expect, test } from 'vitest';
-import { SAMPLE_CITIES } from './cities/sampleCities';
+import { PINNED_SITES } from './cities/sampleCities';
 import { allNames } from './cities/sampleCity';
 
 // After editing a city, `npx vitest run samplePlaces -u` rewrites the table.
 test('the table that the gazetteer imports lists the sample cities’ pinned places', async () => {
-  const rows = SAMPLE_CITIES.flatMap(city => city.districts)
-    .flatMap(district => district.sites)
-    .filter(isPinned)
-    .map(site => {
-      const [name, ...others] = allNames(site);
-      return [name, site.lat, site.lon, site.kind, 1, others.join('|')];
-    });
+  const rows = PINNED_SITES.map(site => {
+    const [name, ...others] = allNames(site);
+    return [name, site.lat, site.lon, site.kind, 1, others.join('|')];
+  });
   const header = ['name', 'lat', 'lon', 'kind', 'rank', 'alt_names'];
 
   await expect(

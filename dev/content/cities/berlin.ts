@@ -6,6 +6,7 @@ export const berlin: SampleCity = {
   region: 'Berlin',
   country: localized('Germany|德国|ドイツ|독일|Allemagne|Deutschland'),
   countryCode: 'DE',
+  language: 'de',
   lat: 52.5244,
   lon: 13.4105,
   districts: [

@@ -6,6 +6,7 @@ export const kyoto: SampleCity = {
   region: 'Kyoto',
   country: localized('Japan|日本|日本|일본|Japon'),
   countryCode: 'JP',
+  language: 'ja',
   lat: 35.0211,
   lon: 135.7538,
   districts: [

@@ -6,6 +6,7 @@ export const paris: SampleCity = {
   region: 'Île-de-France',
   country: localized('France|法国|フランス|프랑스||Frankreich'),
   countryCode: 'FR',
+  language: 'fr',
   lat: 48.8534,
   lon: 2.3488,
   districts: [

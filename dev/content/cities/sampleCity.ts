@@ -1,4 +1,4 @@
-import type { MaybePoint, Point } from '@temavia/contract';
+import type { Language, MaybePoint, Point } from '@temavia/contract';
 import { localized, type Localized } from '../localized';
 
 export type SiteKind =
@@ -17,7 +17,7 @@ export type SiteKind =
 export interface Site extends MaybePoint {
   kind: SiteKind;
   names: Localized;
-  /** Given only where the local language is not one of the six. */
+  /** For a city without a `language`, where it differs from the English name. */
   localName?: string;
 }
 
@@ -32,6 +32,8 @@ export interface SampleCity extends Point {
   region: string;
   country: Localized;
   countryCode: string;
+  /** Absent where the local language is not one of the six. */
+  language?: Language;
   districts: District[];
 }
 

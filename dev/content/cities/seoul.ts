@@ -6,6 +6,7 @@ export const seoul: SampleCity = {
   region: 'Seoul',
   country: localized('South Korea|韩国|韓国|대한민국|Corée du Sud|Südkorea'),
   countryCode: 'KR',
+  language: 'ko',
   lat: 37.566,
   lon: 126.9784,
   districts: [

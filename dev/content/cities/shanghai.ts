@@ -6,6 +6,7 @@ export const shanghai: SampleCity = {
   region: 'Shanghai',
   country: localized('China|中国|中国|중국|Chine'),
   countryCode: 'CN',
+  language: 'zh',
   lat: 31.2222,
   lon: 121.4581,
   districts: [
@@ -141,6 +142,26 @@ export const shanghai: SampleCity = {
         31.2452,
         121.4857,
         'Waibaidu Bridge|外白渡桥|外白渡橋|와이바이두교|Pont Waibaidu|Waibaidu-Brücke',
+      ),
+    ]),
+    district('Lujiazui|陆家嘴|陸家嘴|루자쭈이', [
+      site(
+        'landmark',
+        31.2419,
+        121.4952,
+        'Oriental Pearl Tower|东方明珠塔|東方明珠塔|동방명주|Perle de l’Orient',
+      ),
+      site(
+        'park',
+        31.2393,
+        121.5017,
+        'Lujiazui Central Green|陆家嘴中心绿地|陸家嘴中心緑地|루자쭈이 중심 녹지|Parc central de Lujiazui|Zentralpark Lujiazui',
+      ),
+      site(
+        'museum',
+        31.2404,
+        121.4917,
+        'Museum of Art Pudong|浦东美术馆|浦東美術館|푸둥 미술관|Musée d’art de Pudong|Kunstmuseum Pudong',
       ),
     ]),
   ],
