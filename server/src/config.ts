@@ -3,11 +3,17 @@ import { z } from 'zod';
 /** Its message names each bad setting, and is meant for the operator. */
 export class ConfigError extends Error {}
 
-export const wholeNumber = (least: number) =>
-  z.coerce
-    .number('must be a whole number')
-    .int('must be a whole number')
-    .min(least, `must be at least ${least}`);
+export const wholeNumber = (least: number, most = Number.MAX_SAFE_INTEGER) =>
+  z
+    .string()
+    .regex(/^\d+$/, 'must be a whole number, in digits only')
+    .transform(Number)
+    .pipe(
+      z
+        .number()
+        .min(least, `must be at least ${least}`)
+        .max(most, `must be at most ${most}`),
+    );
 
 /** A blank value counts as unset. Values stay out of messages: some are keys. */
 export function parseSettings<Schema extends z.ZodType>(
@@ -36,7 +42,7 @@ const serverSettings = z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
     HOST: z.string().optional(),
-    PORT: wholeNumber(0).max(65535, 'must be at most 65535').default(8787),
+    PORT: wholeNumber(0, 65535).default(8787),
     TRUSTED_PROXY_HOPS: wholeNumber(0).default(0),
     AI_CALLS_PER_HOUR: wholeNumber(1).default(300),
     GEOCODE_CALLS_PER_MINUTE: wholeNumber(1).default(600),
@@ -44,7 +50,7 @@ const serverSettings = z
     MODEL_SLOTS: wholeNumber(1).default(512),
     MAX_LIVE_ROUTES: wholeNumber(1).default(100),
     MAX_LIVE_UPLOADS: wholeNumber(1).default(16),
-    SHUTDOWN_GRACE_SECONDS: wholeNumber(0).default(60),
+    SHUTDOWN_GRACE_SECONDS: wholeNumber(0, 3600).default(60),
   })
   .transform(env => ({
     databaseUrl: env.DATABASE_URL,

@@ -22,5 +22,9 @@ export function callerAddress(
 
   const address = ipaddr.process(text);
   // One subscriber holds a whole IPv6 /64.
-  return address.toByteArray().slice(0, 8).join('.');
+  return String(
+    address.kind() === 'ipv6'
+      ? ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`)
+      : address,
+  );
 }

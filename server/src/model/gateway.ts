@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 import { z } from 'zod';
 import { ApiError } from '../http/apiError';
 import type { TokenBudget } from '../limits/tokenBudget';
+import { metered, type TokenCount } from './metered';
 import {
   MalformedReply,
   type Model,
@@ -10,7 +11,7 @@ import {
   type TaskName,
 } from './model';
 import { readReply, type FieldListener } from './readReply';
-import { audioTokens, promptTokens, textTokens } from './tokenEstimate';
+import { audioTokens } from './tokenEstimate';
 
 /** A call whose schema lists the reply's fields, all but `accepted`. */
 export interface Question<
@@ -48,11 +49,11 @@ export function createModelGateway(
 
   async function inTurn<Result>(
     { task, signal }: Pick<ModelCall, 'task' | 'signal'>,
-    tokens: { atMost: number; used(): number },
+    tokens: TokenCount,
     work: () => Promise<Result>,
   ): Promise<Result> {
     signal.throwIfAborted();
-    const settle = await budget?.reserve(tokens.atMost);
+    const settle = await budget?.reserve(tokens.expected);
     try {
       return await queue.add(work, { priority: PRIORITY[task], signal });
     } finally {
@@ -61,35 +62,15 @@ export function createModelGateway(
   }
 
   const stream: ModelGateway['stream'] = (question, onField) => {
-    const prompt = promptTokens(question);
-    let written: string | undefined;
-    let reported: number | undefined;
-
-    async function* write() {
-      for await (const chunk of model.write({
-        ...question,
-        // A model bound to a grammar can decline only through a field.
-        replySchema: z.object({
-          accepted: z.boolean(),
-          ...question.replySchema.shape,
-        }),
-        onUsage: usage => (reported = usage.inputTokens + usage.outputTokens),
-      })) {
-        written = (written ?? '') + chunk;
-        yield chunk;
-      }
-    }
-
-    return inTurn(
-      question,
-      {
-        atMost: prompt + question.maxOutputTokens,
-        used: () =>
-          reported ??
-          (written === undefined ? 0 : prompt + textTokens(written)),
-      },
-      () => readReply(write(), onField),
-    );
+    const { chunks, tokens } = metered(model, {
+      ...question,
+      // A model bound to a grammar can decline only through a field.
+      replySchema: z.object({
+        accepted: z.boolean(),
+        ...question.replySchema.shape,
+      }),
+    });
+    return inTurn(question, tokens, () => readReply(chunks, onField));
   };
 
   const askOnce: ModelGateway['ask'] = async question => {
@@ -118,10 +99,10 @@ export function createModelGateway(
           'This server has no speech model. Send text instead.',
         );
       }
-      const tokens = audioTokens(call.wav);
+      const expected = audioTokens(call.wav);
       return inTurn(
         { task: 'translation', signal: call.signal },
-        { atMost: tokens, used: () => tokens },
+        { expected, used: () => expected },
         () => transcribe(call),
       );
     },

@@ -1,0 +1,19 @@
+import { build } from 'esbuild';
+
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: {
+    main: 'src/main.ts',
+    checkModel: 'src/modelCheck/command.ts',
+  },
+  // As deep as src/, so that ../migrations and ../assets are found from both.
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  // The contract is TypeScript source, so it alone is compiled in.
+  packages: 'external',
+  alias: { '@temavia/contract': '../contract/src/index.ts' },
+  logLevel: 'warning',
+});
