@@ -51,3 +51,18 @@ export function coverDots(stops: CoverStop[], seed: number): CoverDot[] {
     filled: pin.visited,
   }));
 }
+
+export const BRAND_SEED = 0;
+
+/** Temavia's mark. */
+export const BRAND_DOTS: CoverDot[] = (
+  [
+    [0, 1],
+    [0.18, 0.56],
+    [0.45, 0.67],
+    [0.6, 0.14],
+    [0.88, 0],
+    [1, 0.47],
+    [0.79, 0.97],
+  ] as const
+).map(([x, y]) => ({ x, y, filled: true }));

@@ -1,0 +1,21 @@
+import { readPhotoPathsInUse } from '../storage/photoFiles';
+import type { Runtime } from './runtime';
+
+/**
+ * Deletes those of the files that no photo question uses. Call it after the commit
+ * that let go of them. It never fails: the next launch sweeps what it misses.
+ */
+export async function removeUnusedPhotos(
+  { db, services }: Runtime,
+  paths: string[],
+): Promise<void> {
+  if (paths.length === 0) return;
+  try {
+    const inUse = await readPhotoPathsInUse(db);
+    for (const path of new Set(paths)) {
+      if (!inUse.has(path)) await services.files.remove(path);
+    }
+  } catch {
+    // Without knowing what is in use, keeping everything is the safe choice.
+  }
+}

@@ -1,0 +1,3 @@
+import type { DocumentPicker } from '../documentPicker';
+
+export const nativeDocumentPicker: DocumentPicker = {};

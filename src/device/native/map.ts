@@ -1,0 +1,3 @@
+import type { MapService } from '../map';
+
+export const nativeMap: MapService = {};

@@ -1,0 +1,3 @@
+import type { SpeechInput } from '../speechInput';
+
+export const nativeSpeechInput: SpeechInput = {};

@@ -1,0 +1,3 @@
+import type { SpeechOutput } from '../speechOutput';
+
+export const nativeSpeechOutput: SpeechOutput = {};

@@ -1,0 +1,3 @@
+import type { TextReader } from '../textReader';
+
+export const nativeTextReader: TextReader = {};
