@@ -135,6 +135,11 @@ export default defineConfig(
         'error',
         {
           mode: 'jsx-only',
+          // Arguments are keys, screen names and formats; what shows is text and these props.
+          callees: { exclude: ['.*'] },
+          'object-properties': {
+            include: ['label', 'title', 'message', 'hint'],
+          },
           'jsx-attributes': {
             include: [
               'aria-label',

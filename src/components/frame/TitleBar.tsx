@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SIZE, SPACE } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Glyph } from '../ui/Glyph';
+import { Touch } from '../ui/Touch';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** A tab's own screen has a large title and no Back. */
+  isTab?: boolean;
+  /** Replaces going back one screen. */
+  onBack?: () => unknown;
+  /** The actions on the right. */
+  children?: ReactNode;
+}
+
+export function BackButton({ onPress }: { onPress?: () => unknown }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // A second tap during the transition must not leave the screen beneath too.
+  const goBack = () => navigation.isFocused() && navigation.goBack();
+  return (
+    <Touch
+      aria-label={t('common.back')}
+      onPress={onPress ?? goBack}
+      style={styles.back}
+    >
+      <Glyph icon={ChevronLeft} size={26} />
+    </Touch>
+  );
+}
+
+export function TitleBar({ title, subtitle, isTab, onBack, children }: Props) {
+  return (
+    <View style={[styles.bar, isTab && styles.wrapping]}>
+      {!isTab && <BackButton onPress={onBack} />}
+      <View style={isTab ? styles.tabTitle : styles.titles}>
+        <AppText
+          role="heading"
+          variant={isTab ? 'display' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText
+            variant="caption"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: SPACE.s,
+    minHeight: 60,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: 6,
+  },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+  back: {
+    width: SIZE.touch,
+    height: SIZE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: -10,
+    marginRight: -SPACE.s,
+  },
+  titles: { flex: 1 },
+  tabTitle: { flexGrow: 1, maxWidth: '100%' },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    maxWidth: '100%',
+  },
+});

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { create } from 'zustand';
+
+const useWaitingLine = create<symbol[]>(() => []);
+
+// iOS needs a moment after one modal has gone before it can present the next.
+export const MODAL_SETTLE_MS = 60;
+
+/** Popups show one at a time, in the order in which they asked. */
+export function usePopupTurn(): boolean {
+  const [ticket, setTicket] = useState<symbol | null>(null);
+
+  useEffect(() => {
+    const mine = Symbol();
+    setTicket(mine);
+    useWaitingLine.setState(line => [...line, mine], true);
+    return () => {
+      setTimeout(
+        () =>
+          useWaitingLine.setState(
+            line => line.filter(other => other !== mine),
+            true,
+          ),
+        MODAL_SETTLE_MS,
+      );
+    };
+  }, []);
+
+  return useWaitingLine(line => line[0] === ticket);
+}

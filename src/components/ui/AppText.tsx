@@ -1,0 +1,46 @@
+import type { Language } from '@temavia/contract';
+import { Text, type TextProps } from 'react-native';
+import { useSetting } from '../../hooks/useRuntime';
+import { usePalette } from '../../theme/themedStyles';
+import type { ColorName } from '../../theme/tokens';
+import {
+  growthLimitProps,
+  languageProps,
+  typeStyle,
+  type TextVariant,
+  type Weight,
+} from '../../theme/typography';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  weight?: Weight;
+  color?: ColorName;
+  /** The language of the content, where that is not the interface's. */
+  lang?: Language | null;
+}
+
+export function AppText({
+  variant = 'body',
+  weight,
+  color,
+  lang,
+  style,
+  ...props
+}: AppTextProps) {
+  const colors = usePalette();
+  const uiLang = useSetting('uiLang');
+  const usualColor =
+    variant === 'caption' || variant === 'label' ? 'muted' : 'text';
+  return (
+    <Text
+      {...languageProps(lang ?? uiLang)}
+      {...growthLimitProps(props.maxFontSizeMultiplier)}
+      {...props}
+      style={[
+        typeStyle(variant, lang ?? uiLang, weight),
+        { color: colors[color ?? usualColor] },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../theme/themedStyles';
+import { RADIUS, TONES, type Tone } from '../../theme/tokens';
+import { Glyph } from './Glyph';
+
+interface Props {
+  icon: LucideIcon;
+  tone?: Tone;
+  large?: boolean;
+}
+
+export function IconTile({ icon, tone = 'blue', large }: Props) {
+  const { ink, tint } = TONES[tone];
+  return (
+    <View
+      style={[
+        styles.tile,
+        large && styles.large,
+        { backgroundColor: usePalette()[tint] },
+      ]}
+    >
+      <Glyph icon={icon} color={ink} size={large ? 30 : 20} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+  },
+  large: { width: 68, height: 68, borderRadius: RADIUS.card },
+});

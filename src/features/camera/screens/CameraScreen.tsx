@@ -1,0 +1,10 @@
+import { ScreenFrame } from '../../../components/frame/ScreenFrame';
+import { TitleBar } from '../../../components/frame/TitleBar';
+
+export function CameraScreen({ route }: { route: { name: string } }) {
+  return (
+    <ScreenFrame header={<TitleBar isTab title={route.name} />}>
+      {null}
+    </ScreenFrame>
+  );
+}

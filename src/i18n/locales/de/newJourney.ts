@@ -1,0 +1,43 @@
+export const newJourney = {
+  title: 'Neue Reise',
+  headline: 'Was möchtest du verstehen?',
+  generate: 'Route erstellen',
+  offline: 'Zum Erstellen der Route brauchst du eine Verbindung.',
+  city: {
+    label: 'Stadt',
+    placeholder: 'Wohin geht es?',
+    search: 'Stadt suchen',
+    hint: 'Gib den Namen einer Stadt ein. Bei gleichen Namen hilft die Region oder das Land.',
+    missing: 'Wähle eine Stadt.',
+    unknown: 'Keine Stadt mit diesem Namen gefunden. Prüfe die Schreibweise.',
+    unconfirmed: 'Wähle deine Stadt aus den Vorschlägen.',
+  },
+  topic: {
+    label: 'Thema',
+    placeholder: 'Was dich interessiert',
+    missing: 'Gib ein Thema ein oder wähle eine Idee.',
+  },
+  ideas: {
+    urbanPlanning: 'Stadtplanung',
+    craft: 'Handwerk',
+    water: 'Wasser',
+    food: 'Esskultur',
+    migration: 'Migration',
+    science: 'Wissenschaft',
+    climate: 'Klima',
+    typography: 'Typografie',
+    architecture: 'Architektur',
+    religion: 'Religion',
+  },
+  days: 'Dauer',
+  until: 'bis {{date}}',
+  carried: {
+    title: 'Fragen, die du mitnimmst',
+    remove: 'Entfernen: {{question}}',
+  },
+  discard: {
+    title: 'Diese Reise verwerfen?',
+    message: 'Deine Eingaben werden nicht gespeichert.',
+    confirm: 'Verwerfen',
+  },
+};

@@ -1,0 +1,43 @@
+export const newJourney = {
+  title: 'New journey',
+  headline: 'What do you want to understand?',
+  generate: 'Generate',
+  offline: 'Route generation needs a connection.',
+  city: {
+    label: 'City',
+    placeholder: 'Where are you going?',
+    search: 'Search for a city',
+    hint: "Type a city's name. Add the region or country to tell namesakes apart.",
+    missing: 'Choose a city.',
+    unknown: 'No city found with this name. Check the spelling.',
+    unconfirmed: 'Pick your city from the suggestions.',
+  },
+  topic: {
+    label: 'Topic',
+    placeholder: 'Any subject',
+    missing: 'Enter a topic, or pick an idea.',
+  },
+  ideas: {
+    urbanPlanning: 'Urban planning',
+    craft: 'Craft',
+    water: 'Water',
+    food: 'Food history',
+    migration: 'Migration',
+    science: 'Science',
+    climate: 'Climate',
+    typography: 'Typography',
+    architecture: 'Architecture',
+    religion: 'Religion',
+  },
+  days: 'Days',
+  until: 'to {{date}}',
+  carried: {
+    title: 'Questions you are taking along',
+    remove: 'Remove: {{question}}',
+  },
+  discard: {
+    title: 'Discard this journey?',
+    message: 'What you entered will not be kept.',
+    confirm: 'Discard',
+  },
+} as const;

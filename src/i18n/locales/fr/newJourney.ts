@@ -1,0 +1,43 @@
+export const newJourney = {
+  title: 'Nouveau voyage',
+  headline: 'Que voulez-vous comprendre ?',
+  generate: 'Créer l’itinéraire',
+  offline: 'La création d’un itinéraire nécessite une connexion.',
+  city: {
+    label: 'Ville',
+    placeholder: 'Où allez-vous ?',
+    search: 'Rechercher une ville',
+    hint: 'Saisissez le nom d’une ville. Ajoutez la région ou le pays pour distinguer les homonymes.',
+    missing: 'Choisissez une ville.',
+    unknown: 'Aucune ville ne porte ce nom. Vérifiez l’orthographe.',
+    unconfirmed: 'Choisissez votre ville parmi les suggestions.',
+  },
+  topic: {
+    label: 'Sujet',
+    placeholder: 'N’importe quel sujet',
+    missing: 'Saisissez un sujet ou choisissez une idée.',
+  },
+  ideas: {
+    urbanPlanning: 'Urbanisme',
+    craft: 'Artisanat',
+    water: 'L’eau',
+    food: 'Gastronomie',
+    migration: 'Migrations',
+    science: 'Sciences',
+    climate: 'Climat',
+    typography: 'Typographie',
+    architecture: 'Architecture',
+    religion: 'Religions',
+  },
+  days: 'Durée',
+  until: 'au {{date}}',
+  carried: {
+    title: 'Les questions que vous emportez',
+    remove: 'Retirer : {{question}}',
+  },
+  discard: {
+    title: 'Abandonner ce voyage ?',
+    message: 'Votre saisie ne sera pas conservée.',
+    confirm: 'Abandonner',
+  },
+};

@@ -1,0 +1,6 @@
+export const onboarding = {
+  tagline: 'Choisissez un sujet. Une ville vous l’enseigne.',
+  profileQuestion: 'Comment apprenez-vous ?',
+  privacy: 'Sans compte. Vos notes restent sur ce téléphone.',
+  start: 'Commencer',
+};

@@ -1,0 +1,43 @@
+export const newJourney = {
+  title: '新しい旅',
+  headline: '何を学びに行きますか？',
+  generate: 'ルートを作成',
+  offline: 'ルートの作成にはインターネット接続が必要です。',
+  city: {
+    label: '都市',
+    placeholder: 'どこへ行きますか？',
+    search: '都市を検索',
+    hint: '都市名を入力してください。同名の都市は地域や国名で絞り込めます。',
+    missing: '都市を選んでください。',
+    unknown: 'この名前の都市は見つかりません。表記を確認してください。',
+    unconfirmed: '候補の中から都市を選んでください。',
+  },
+  topic: {
+    label: 'テーマ',
+    placeholder: 'どんなテーマでも',
+    missing: 'テーマを入力するか、例から選んでください。',
+  },
+  ideas: {
+    urbanPlanning: '都市計画',
+    craft: '工芸',
+    water: '水と都市',
+    food: '食の歴史',
+    migration: '移民',
+    science: '科学史',
+    climate: '気候変動',
+    typography: '文字デザイン',
+    architecture: '建築',
+    religion: '宗教',
+  },
+  days: '日数',
+  until: '〜 {{date}}',
+  carried: {
+    title: '持っていく問い',
+    remove: '外す：{{question}}',
+  },
+  discard: {
+    title: 'この旅を破棄しますか？',
+    message: '入力した内容は保存されません。',
+    confirm: '破棄',
+  },
+};

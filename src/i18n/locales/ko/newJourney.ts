@@ -1,0 +1,43 @@
+export const newJourney = {
+  title: '새 여정',
+  headline: '무엇을 이해하고 싶으신가요?',
+  generate: '경로 생성',
+  offline: '경로를 생성하려면 인터넷 연결이 필요합니다.',
+  city: {
+    label: '도시',
+    placeholder: '어디로 가시나요?',
+    search: '도시 검색',
+    hint: '도시 이름을 입력하세요. 같은 이름이 있다면 지역이나 국가를 덧붙이세요.',
+    missing: '도시를 선택해 주세요.',
+    unknown: '이 이름의 도시를 찾을 수 없습니다. 철자를 확인해 주세요.',
+    unconfirmed: '추천 목록에서 도시를 선택해 주세요.',
+  },
+  topic: {
+    label: '주제',
+    placeholder: '어떤 주제든 좋아요',
+    missing: '주제를 입력하거나 예시에서 골라 주세요.',
+  },
+  ideas: {
+    urbanPlanning: '도시 계획',
+    craft: '공예',
+    water: '물과 도시',
+    food: '음식의 역사',
+    migration: '이주',
+    science: '과학사',
+    climate: '기후',
+    typography: '타이포그래피',
+    architecture: '건축',
+    religion: '종교',
+  },
+  days: '기간',
+  until: '~ {{date}}',
+  carried: {
+    title: '가져가는 질문',
+    remove: '제거: {{question}}',
+  },
+  discard: {
+    title: '이 여정을 버릴까요?',
+    message: '입력한 내용은 저장되지 않습니다.',
+    confirm: '버리기',
+  },
+};

@@ -1,0 +1,43 @@
+export const newJourney = {
+  title: '新建旅程',
+  headline: '你想了解什么？',
+  generate: '生成路线',
+  offline: '生成路线需要网络连接。',
+  city: {
+    label: '城市',
+    placeholder: '你要去哪里？',
+    search: '搜索城市',
+    hint: '输入城市名称。遇到同名城市，可加上地区或国家。',
+    missing: '请选择城市。',
+    unknown: '找不到这个城市，请检查拼写。',
+    unconfirmed: '请从建议中选择城市。',
+  },
+  topic: {
+    label: '主题',
+    placeholder: '任何主题都可以',
+    missing: '请输入主题，或选择一个推荐。',
+  },
+  ideas: {
+    urbanPlanning: '城市规划',
+    craft: '手工艺',
+    water: '水与城市',
+    food: '饮食史',
+    migration: '移民',
+    science: '科学史',
+    climate: '气候适应',
+    typography: '字体设计',
+    architecture: '建筑',
+    religion: '宗教',
+  },
+  days: '天数',
+  until: '至 {{date}}',
+  carried: {
+    title: '你带上的问题',
+    remove: '移除：{{question}}',
+  },
+  discard: {
+    title: '放弃这个旅程？',
+    message: '已填写的内容不会保留。',
+    confirm: '放弃',
+  },
+};
