@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import {
   LANGUAGES,
   LIMITS,
@@ -19,6 +20,7 @@ import { sampleRouteEvents } from '../content/sampleRouteEvents';
 import { DEFAULT_FAULTS } from '../faults';
 import { loadDevPlaces } from '../places/loadDevPlaces';
 import { createThrowawayDatabase } from '../postgres/throwawayDatabase';
+import { makeWav } from '../samples/wav';
 import { startDevServer } from './startDevServer';
 
 const PATIENTLY = { timeout: 30_000 };
@@ -149,6 +151,51 @@ describe('the stand-in model, through the real server', () => {
       sourceText: BRIDGE.text,
       targetText: 'Wer hat diese Brücke gebaut?',
     });
+  });
+
+  test('hears a phrasebook sentence in a recording', async () => {
+    const wav = makeWav({
+      signal: time => 0.3 * Math.sin(1400 * time) * Math.sin(12 * time),
+    });
+    const reply = await upload('/translate', {
+      audio: new Blob([wav]),
+      source: 'fr',
+      target: 'en',
+    });
+
+    expect(await reply.json()).toEqual({
+      sourceText: expect.stringContaining('ce pont'),
+      targetText: BRIDGE.text,
+    });
+    expect(await calls()).toMatchObject([
+      { task: 'transcription', wavBytes: wav.length },
+      { task: 'translation' },
+    ]);
+  });
+
+  test('answers about a photo', async () => {
+    const jpeg = readFileSync(
+      new URL('../../server/assets/sign.jpg', import.meta.url),
+    );
+    const reply = await upload('/photo', {
+      image: new Blob([jpeg]),
+      ocrText: 'CANAL 1890',
+      question: 'Was ist das?',
+      nativeLang: 'de',
+    });
+
+    expect((await reply.json()).answer).toContain('steht „CANAL 1890“');
+    expect(await calls()).toMatchObject([
+      { task: 'photo', jpegBytes: jpeg.length },
+    ]);
+  });
+
+  test('a route at its natural pace ends with no call aborted', async () => {
+    await setFaults({ pace: 'natural' });
+    await expectSampleRoute({ ...KYOTO, topic: 'tea', days: 1 });
+    expect(new Set((await calls()).map(call => call.aborted))).toEqual(
+      new Set([false]),
+    );
   });
 
   test('builds the report from the items sent, and cites them', async () => {

@@ -25,7 +25,7 @@ interface DevServerOptions {
   settings?: NodeJS.ProcessEnv;
 }
 
-const LOOPBACK = '127.0.0.1';
+export const LOOPBACK = '127.0.0.1';
 
 const GENEROUS_LIMITS = {
   AI_CALLS_PER_HOUR: '1000000',
