@@ -2,7 +2,6 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  useNavigationContainerRef,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -21,6 +20,7 @@ import { ConversationScreen } from '../features/translate/screens/ConversationSc
 import { useSetting } from '../hooks/useRuntime';
 import { useThemeName } from '../theme/themedStyles';
 import { PALETTES, type Palette } from '../theme/tokens';
+import { rootNavigation } from './rootNavigation';
 import { Tabs } from './Tabs';
 import type { StackParams } from './types';
 import { useReturnToForm } from './useReturnToForm';
@@ -37,13 +37,12 @@ const THEMES = {
 };
 
 export function RootStack() {
-  const navigation = useNavigationContainerRef<StackParams>();
   const onboarded = useSetting('onboarded');
-  useReturnToForm(navigation);
+  useReturnToForm();
 
   return (
     <NavigationContainer
-      ref={navigation}
+      ref={rootNavigation}
       theme={THEMES[useThemeName()]}
       documentTitle={{ enabled: false }}
     >

@@ -1,18 +1,13 @@
-import {
-  StackActions,
-  type NavigationContainerRef,
-} from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../hooks/toast';
 import { useRuntime } from '../hooks/useRuntime';
 import { joinFacts } from '../i18n/joinFacts';
-import type { StackParams } from './types';
+import { rootNavigation } from './rootNavigation';
 
 /** When a new journey comes to nothing, its Route gives way to the form; elsewhere a toast tells. */
-export function useReturnToForm(
-  navigation: NavigationContainerRef<StackParams>,
-): void {
+export function useReturnToForm(): void {
   const { transient } = useRuntime();
   const { t } = useTranslation();
 
@@ -21,9 +16,9 @@ export function useReturnToForm(
       transient.subscribe(({ returnedDraft }, previous) => {
         if (!returnedDraft || returnedDraft === previous.returnedDraft) return;
         const { journeyId, draft, failure } = returnedDraft;
-        const front = navigation.getCurrentRoute();
+        const front = rootNavigation.getCurrentRoute();
         if (front?.name === 'Route' && front.params.journeyId === journeyId) {
-          navigation.dispatch(StackActions.replace('NewJourney'));
+          rootNavigation.dispatch(StackActions.replace('NewJourney'));
         } else {
           showToast(
             joinFacts(draft.city.name, t(`common.failure.${failure}`)),
@@ -31,6 +26,6 @@ export function useReturnToForm(
           );
         }
       }),
-    [navigation, transient, t],
+    [transient, t],
   );
 }

@@ -75,3 +75,20 @@ export const reportTable = defineTable({
     'openQuestions',
   ],
 });
+
+/** Every table, parents before their children. */
+export const TABLES = {
+  journeys: journeyTable,
+  days: dayTable,
+  stops: stopTable,
+  reflections: reflectionTable,
+  translations: translationTable,
+  photoQuestions: photoQuestionTable,
+  reports: reportTable,
+};
+
+export type TableName = keyof typeof TABLES;
+export type EntityOf<Name extends TableName> = Parameters<
+  (typeof TABLES)[Name]['insert']
+>[0];
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];

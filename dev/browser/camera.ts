@@ -1,0 +1,3 @@
+import type { CameraService } from '../../src/device/camera';
+
+export const browserCamera: CameraService = {};

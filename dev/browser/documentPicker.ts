@@ -1,0 +1,3 @@
+import type { DocumentPicker } from '../../src/device/documentPicker';
+
+export const browserDocumentPicker: DocumentPicker = {};

@@ -1,0 +1,3 @@
+import type { MapService } from '../../src/device/map';
+
+export const browserMap: MapService = {};

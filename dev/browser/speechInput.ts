@@ -1,0 +1,3 @@
+import type { SpeechInput } from '../../src/device/speechInput';
+
+export const browserSpeechInput: SpeechInput = {};

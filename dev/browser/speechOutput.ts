@@ -1,0 +1,3 @@
+import type { SpeechOutput } from '../../src/device/speechOutput';
+
+export const browserSpeechOutput: SpeechOutput = {};

@@ -1,0 +1,3 @@
+import type { TextReader } from '../../src/device/textReader';
+
+export const browserTextReader: TextReader = {};

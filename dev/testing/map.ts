@@ -1,0 +1,5 @@
+import type { MapService } from '../../src/device/map';
+
+export function createFakeMap() {
+  return {} satisfies MapService;
+}

@@ -1,0 +1,5 @@
+import type { SpeechOutput } from '../../src/device/speechOutput';
+
+export function createFakeSpeechOutput() {
+  return {} satisfies SpeechOutput;
+}

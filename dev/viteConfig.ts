@@ -1,0 +1,109 @@
+import { fileURLToPath } from 'node:url';
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import type { InlineConfig, Plugin, ProxyOptions } from 'vite';
+
+const fromHere = (path: string) =>
+  fileURLToPath(new URL(path, import.meta.url));
+
+// The libraries' own web builds. We write no such files.
+const extensions = [
+  '.web.mjs',
+  '.web.js',
+  '.mjs',
+  '.js',
+  '.ts',
+  '.tsx',
+  '.json',
+];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+const worklets: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: {
+      id: /\/src\/.*\.tsx?$|ReanimatedSwipeable\.js$/,
+      code: /react-native-reanimated/,
+    },
+    async handler(code, filename) {
+      const result = await transformAsync(code, {
+        filename,
+        configFile: false,
+        babelrc: false,
+        sourceMaps: true,
+        parserOpts: { plugins: ['typescript', 'jsx'] },
+        plugins: ['react-native-worklets/plugin'],
+      });
+      return { code: result?.code ?? code, map: result?.map };
+    },
+  },
+};
+
+function proxyTo(apiUrl: string): Record<string, ProxyOptions> {
+  return {
+    '/api/': {
+      target: apiUrl,
+      rewrite: path => path.replace('/api', ''),
+      configure(proxy) {
+        // Passes a cut on; otherwise the browser would wait for ever.
+        proxy.on('proxyRes', (upstream, _request, response) =>
+          upstream.on('close', () => upstream.complete || response.destroy()),
+        );
+        proxy.on('error', (_error, _request, response) => response.destroy());
+      },
+    },
+  };
+}
+
+export interface WebOptions {
+  apiUrl?: string;
+  port?: number;
+  /** Where a build goes, and is served from. */
+  outDir?: string;
+}
+
+export function createViteConfig({
+  apiUrl,
+  port,
+  outDir,
+}: WebOptions): InlineConfig {
+  const server = {
+    host: '127.0.0.1',
+    port,
+    strictPort: true,
+    proxy: apiUrl ? proxyTo(apiUrl) : undefined,
+  };
+  return {
+    configFile: false,
+    root: fromHere('./web'),
+    cacheDir: fromHere('../.output/vite'),
+    envDir: false,
+    logLevel: 'warn',
+    plugins: [{ ...worklets, enforce: 'pre' }, react()],
+    define: { __DEV__: String(!outDir), global: 'globalThis' },
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions,
+      // Without this, moment and its locales resolve to different copies.
+      mainFields: ['browser', 'module', 'main'],
+    },
+    optimizeDeps: {
+      exclude: ['@sqlite.org/sqlite-wasm'],
+      rolldownOptions: {
+        resolve: { extensions },
+        moduleTypes,
+        plugins: [worklets],
+      },
+    },
+    worker: { format: 'es' },
+    build: {
+      outDir,
+      emptyOutDir: true,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
+      rolldownOptions: { moduleTypes },
+    },
+    server,
+    preview: server,
+  };
+}
