@@ -1,9 +1,15 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { userInfo } from 'node:os';
 import { parseEnv } from 'node:util';
 import { parseConfig } from '../../server/src/config';
 
 const ENV_FILE = new URL('../../.env', import.meta.url);
+
+/** As Docker, Homebrew and Debian install it. With no user, pg takes the system's. */
+const LOCAL_LOGINS = [
+  'postgres://postgres:postgres@127.0.0.1:5432/temavia',
+  'postgres://127.0.0.1:5432/temavia',
+  'postgres:///temavia?host=/var/run/postgresql',
+];
 
 /** The process's environment, over the values in `.env`. */
 export function devEnvironment(): NodeJS.ProcessEnv {
@@ -13,18 +19,10 @@ export function devEnvironment(): NodeJS.ProcessEnv {
   return { ...fromFile, ...process.env };
 }
 
-/** `DATABASE_URL` alone if it is set; otherwise the logins of Docker's, Homebrew's and Debian's PostgreSQL. */
-export function databaseAddresses(
-  { DATABASE_URL } = devEnvironment(),
-): string[] {
-  if (DATABASE_URL?.trim()) return [parseConfig({ DATABASE_URL }).databaseUrl];
-
-  const user = encodeURIComponent(userInfo().username);
-  return [
-    'postgres://postgres:postgres@127.0.0.1:5432/temavia',
-    `postgres://${user}@127.0.0.1:5432/temavia`,
-    `postgres:///temavia?host=/var/run/postgresql&user=${user}`,
-  ];
+export function databaseAddresses({ DATABASE_URL } = devEnvironment()) {
+  return DATABASE_URL?.trim()
+    ? [parseConfig({ DATABASE_URL }).databaseUrl]
+    : LOCAL_LOGINS;
 }
 
 export function withDatabaseName(databaseUrl: string, name: string): string {
