@@ -21,9 +21,11 @@ CREATE TABLE cities (
   country_code text NOT NULL,
   region_code text COLLATE "C" NOT NULL,
   population integer NOT NULL,
+  -- The population's logarithm, raised for a capital.
   prominence real NOT NULL
 );
 CREATE INDEX ON cities (geoname_id);
+CREATE INDEX ON cities (lat, lon);
 
 CREATE TABLE city_keys (
   -- Null for a key that joins a translation to a city of another source.
@@ -33,11 +35,14 @@ CREATE TABLE city_keys (
   is_main boolean NOT NULL,
   -- The names that give this key, separated by tabs.
   spellings text NOT NULL,
-  prominence real NOT NULL
+  -- The city's prominence, less a penalty for a name that few would use.
+  weight real NOT NULL
 );
 CREATE INDEX ON city_keys (key);
--- A prefix of one or two letters is answered from large cities alone.
-CREATE INDEX ON city_keys (key) WHERE prominence >= 5.5;
+-- A short prefix is answered from large cities, without reading the villages.
+CREATE INDEX ON city_keys (key) WHERE weight >= 6;
+CREATE INDEX ON city_keys (key) WHERE weight >= 5 AND weight < 6;
+CREATE INDEX ON city_keys (key) WHERE weight >= 4 AND weight < 5;
 
 CREATE TABLE regions (
   source_id integer NOT NULL,
@@ -66,7 +71,6 @@ CREATE TABLE place_keys (
   alias text,
   lat double precision NOT NULL,
   lon double precision NOT NULL,
-  kind text NOT NULL,
   rank real NOT NULL
 );
 CREATE INDEX ON place_keys (key, lat, lon);

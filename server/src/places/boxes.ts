@@ -16,7 +16,18 @@ export function boxAround({ lat, lon }: Point, halfSideKm: number): Bbox {
   ];
 }
 
-export function cityBox(city: Point & { population: number }): Bbox {
-  const halfSideKm = 0.5 * city.population ** 0.25;
-  return boxAround(city, Math.min(35, Math.max(6, halfSideKm)));
+export function widened([west, south, east, north]: Bbox, km: number): Bbox {
+  const margin = km / KM_PER_DEGREE;
+  return [
+    Math.max(-180, west - margin),
+    south - margin,
+    Math.min(180, east + margin),
+    north + margin,
+  ];
 }
+
+export const cityRadiusKm = (population: number) =>
+  Math.min(35, Math.max(6, 0.5 * population ** 0.25));
+
+export const cityBox = (city: Point & { population: number }) =>
+  boxAround(city, cityRadiusKm(city.population));

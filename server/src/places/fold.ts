@@ -20,7 +20,15 @@ const HANGUL_KEYSTROKES = [
     [letter.normalize('NFKD'), keys.normalize('NFKD')] as const,
 );
 
-const KANA_V_SOUNDS = new Map(pairs('ぁ=ば ぃ=び ぇ=べ ぉ=ぼ'));
+/** Foreign sounds have two spellings each: ヴェネツィア is ベネチア. */
+const PLAIN_KANA = new Map(
+  pairs(
+    'ゔぁ=ば ゔぃ=び ゔぇ=べ ゔぉ=ぼ ゔ=ぶ つぃ=ち てぃ=ち でぃ=じ うぃ=うい うぇ=うえ うぉ=うお'.normalize(
+      'NFKD',
+    ),
+  ),
+);
+const FOREIGN_KANA = new RegExp([...PLAIN_KANA.keys()].join('|'), 'g');
 const KATAKANA_TO_HIRAGANA = 0x60;
 
 const toSimplified = Converter({ from: 'jp', to: 'cn' });
@@ -46,9 +54,7 @@ export function fold(text: string): string {
     .toLowerCase()
     .replace(/[\u0300-\u036f\u02b9-\u02bf]/g, '')
     .replace(/(?![a-z])\p{L}/gu, foldCharacter)
-    .replace(/う\u3099([ぁぃぇぉ]?)/g, (_, vowel: string) =>
-      (KANA_V_SOUNDS.get(vowel) ?? 'ぶ').normalize('NFKD'),
-    );
+    .replace(FOREIGN_KANA, kana => PLAIN_KANA.get(kana) ?? kana);
 }
 
 export function foldedWords(text: string): string[] {

@@ -9,7 +9,7 @@ const ABBREVIATIONS = new Map([
 ]);
 
 const CITY_SUFFIX =
-  /(?<=\S)(特別市|特别市|広域市|广域市|市| ?특별시| ?광역시|(?<=..) ?시|[- ]shi|-si| city)$/iu;
+  /(?<=\S)(特別市|特别市|広域市|广域市|特区|特區|市| ?특별시| ?광역시|(?<=..) ?시|[- ]shi|-si| city)$/iu;
 
 export const withoutCitySuffix = (name: string) =>
   name.replace(CITY_SUFFIX, '');
@@ -30,3 +30,8 @@ export function cityKeysOf(name: string): string[] {
   const forms = new Set([name, withoutCitySuffix(name)]);
   return [...forms].flatMap(umlautSpellings).map(cityKey);
 }
+
+export const initials = (name: string) =>
+  foldedWords(name)
+    .map(word => word[0])
+    .join('');

@@ -11,31 +11,32 @@ export interface CityHit {
   key: string;
   isMain: boolean;
   spellings: string;
+  weight: number;
   name: string;
   scriptNames: NamesByLanguage;
   translations: Translations;
   lat: number;
   lon: number;
   population: number;
-  prominence: number;
   countryCode: string;
   regionCode: string;
   region: string | null;
   regionTranslations: Translations;
 }
 
-const translationsOf = (geonameId: string) => `(
-  SELECT json_agg(ARRAY[lang, name] ORDER BY preference DESC, length(name), name)
-  FROM translations WHERE geoname_id = ${geonameId})`;
+const translationsOf = (owner: string) => `(
+  SELECT json_agg(ARRAY[lang, name]
+    ORDER BY preference DESC, name <> ${owner}.name, length(name), name)
+  FROM translations WHERE geoname_id = ${owner}.geoname_id)`;
 
 // Several sources may hold one city or region; the one loaded last speaks for it.
 const describeHits = (hits: string) => `
   SELECT hit.geoname_id AS id, hit.key, hit.is_main AS "isMain", hit.spellings,
     city.name, city.script_names AS "scriptNames", city.lat, city.lon,
-    city.population, city.prominence, city.country_code AS "countryCode",
+    city.population, hit.weight, city.country_code AS "countryCode",
     city.region_code AS "regionCode", region.name AS region,
-    ${translationsOf('city.geoname_id')} AS translations,
-    ${translationsOf('region.geoname_id')} AS "regionTranslations"
+    ${translationsOf('city')} AS translations,
+    ${translationsOf('region')} AS "regionTranslations"
   FROM (${hits}) hit
   CROSS JOIN LATERAL (
     SELECT * FROM cities WHERE geoname_id = hit.geoname_id
@@ -44,22 +45,32 @@ const describeHits = (hits: string) => `
     SELECT * FROM regions WHERE code = city.country_code || '.' || city.region_code
     ORDER BY source_id DESC LIMIT 1) region ON true`;
 
-const completions = (size: string) => `(
-  SELECT * FROM (
-    SELECT DISTINCT ON (prominence, geoname_id) * FROM city_keys
-    WHERE key > $1 AND key < $1 || chr(1114111) AND ${size}
-    ORDER BY prominence DESC, geoname_id, is_main DESC, length(key)) best
-  LIMIT 12)`;
+const LONGER_KEY = 'key > $1 AND key < $1 || chr(1114111)';
+
+/** Largest first, as the partial indexes have them. Reading stops at the limit. */
+const SIZE_BANDS = [
+  'weight >= 6',
+  'weight >= 5 AND weight < 6',
+  'weight >= 4 AND weight < 5',
+  'weight < 4',
+];
+
+const COMPLETIONS = SIZE_BANDS.map(
+  band => `(
+    SELECT * FROM city_keys WHERE ${LONGER_KEY} AND ${band}
+    ORDER BY weight DESC, length(key) LIMIT 12)`,
+).join(' UNION ALL ');
 
 const STARTING_WITH = describeHits(`
-  (SELECT * FROM city_keys WHERE key = $1 OR key = $2
-    ORDER BY prominence + is_main::integer DESC LIMIT 16)
-  UNION ALL
-  (${completions('prominence >= 5.5')}
-    UNION ALL ${completions('prominence < 5.5')} LIMIT 12)`);
+  (SELECT * FROM city_keys WHERE key IN ($1, $2) ORDER BY weight DESC LIMIT 12)
+  UNION ALL (${COMPLETIONS} LIMIT 12)`);
 
 const NAMED = describeHits(`
-  SELECT * FROM city_keys WHERE key = ANY($1) ORDER BY prominence DESC LIMIT 500`);
+  SELECT * FROM city_keys WHERE key = ANY($1) ORDER BY weight DESC LIMIT 300`);
+
+const LARGE_CITY_KEYS = SIZE_BANDS.slice(0, 2)
+  .map(band => `SELECT key FROM city_keys WHERE ${LONGER_KEY} AND ${band}`)
+  .join(' UNION ALL ');
 
 /** The leading cities whose name is `key` or `wholeKey`, or starts with `key`. */
 export async function citiesStartingWith(
@@ -86,4 +97,13 @@ export async function citiesNamed(
     values: [keys],
   });
   return rows;
+}
+
+export async function largeCityKeys(pool: pg.Pool, prefix: string) {
+  const { rows } = await pool.query<{ key: string }>({
+    name: 'large-city-keys',
+    text: LARGE_CITY_KEYS,
+    values: [prefix],
+  });
+  return rows.map(({ key }) => key);
 }

@@ -1,9 +1,13 @@
 import { LANGUAGES, type Language } from '@temavia/contract';
+import isoCountries from 'i18n-iso-countries/index.js';
+import english from 'i18n-iso-countries/langs/en.json';
 import { cityKey } from './cityKeys';
+
+isoCountries.registerLocale(english);
 
 interface Country {
   names: Record<Language, string>;
-  /** Its long and short names in every language, and each word of them. */
+  /** Whatever people write after a city: Japon, 日本, JPN, UK, Korea. */
   keys: string[];
 }
 
@@ -13,16 +17,17 @@ function describe(code: string): Country {
   const nameIn = (lang: Language, style: 'long' | 'short') =>
     (code && new Intl.DisplayNames(lang, { type: 'region', style }).of(code)) ??
     code;
+  const spellings = [
+    code,
+    isoCountries.alpha2ToAlpha3(code) ?? code,
+    ...(isoCountries.getName(code, 'en', { select: 'all' }) ?? []),
+    ...LANGUAGES.flatMap(lang => [nameIn(lang, 'long'), nameIn(lang, 'short')]),
+  ];
   return {
     names: Object.fromEntries(
       LANGUAGES.map(lang => [lang, nameIn(lang, 'long')]),
     ) as Country['names'],
-    keys: LANGUAGES.flatMap(lang => [
-      nameIn(lang, 'long'),
-      nameIn(lang, 'short'),
-    ])
-      .flatMap(name => [name, ...name.split(' ')])
-      .map(cityKey),
+    keys: [...new Set(spellings.map(name => cityKey(name.replace(/,.*/, ''))))],
   };
 }
 

@@ -1,27 +1,101 @@
 import type { CityMatch, Language } from '@temavia/contract';
 import type pg from 'pg';
+import { romanize } from '../romanize';
 import { cityKey, withoutCitySuffix } from './cityKeys';
-import { citiesStartingWith } from './cityQueries';
+import { citiesNamed, citiesStartingWith, type CityHit } from './cityQueries';
 import { describeCity } from './describeCity';
+import { nearSpellings } from './nearSpellings';
+import { qualifierFit, splitQuery } from './qualifiers';
+
+type Candidate = CityHit & { exact: boolean };
+
+const SUGGESTIONS = 8;
+
+// Weights are logarithms: a whole name counts as a hundred times the population.
+const EXACT_BONUS = 2;
+const HOME_BONUS = 0.5;
+
+/** A learner more often means a namesake where their own language is spoken. */
+const HOME_COUNTRIES: Record<Language, string[]> = {
+  en: ['US', 'GB', 'CA', 'AU', 'NZ', 'IE'],
+  zh: ['CN', 'TW', 'HK', 'MO', 'SG'],
+  ja: ['JP'],
+  ko: ['KR'],
+  fr: ['FR', 'BE', 'CH', 'LU', 'MC', 'CA'],
+  de: ['DE', 'AT', 'CH', 'LI', 'LU'],
+};
+
+const asSuggestion = (hit: CityHit): Candidate => ({ ...hit, exact: false });
+
+async function byName(pool: pg.Pool, query: string): Promise<Candidate[]> {
+  const keys = [cityKey(query), cityKey(withoutCitySuffix(query))] as const;
+  const hits = await citiesStartingWith(pool, ...keys);
+  return hits.map(hit => ({ ...hit, exact: keys.includes(hit.key) }));
+}
+
+async function byQualifiedName(pool: pg.Pool, query: string) {
+  const splits = splitQuery(query);
+  const hits = await citiesNamed(
+    pool,
+    splits.map(({ key }) => key),
+  );
+  const readings = splits.flatMap(({ key, qualifier, isMarked }) =>
+    hits
+      .filter(hit => hit.key === key)
+      .map(hit => ({ hit, isMarked, fit: qualifierFit(hit, qualifier) })),
+  );
+  return {
+    fitting: readings
+      .filter(({ fit }) => fit !== 'none')
+      .map(({ hit, fit }) => ({ ...hit, exact: fit === 'whole' })),
+    /** "Kyoto, Kansai": the name is known, but not what follows it. */
+    unconfirmed: readings
+      .filter(({ isMarked }) => isMarked)
+      .map(({ hit }) => asSuggestion(hit)),
+  };
+}
+
+async function candidatesFor(pool: pg.Pool, query: string) {
+  const named = await byName(pool, query);
+  if (named.some(({ exact }) => exact)) return named;
+
+  const { fitting, unconfirmed } = await byQualifiedName(pool, query);
+  if (named.length + fitting.length > 0) return [...named, ...fitting];
+  if (unconfirmed.length > 0) return unconfirmed;
+
+  const name = query.replace(/[,(].*/s, '');
+  const [key, latinKey] = [cityKey(name), cityKey(romanize(name))];
+  const alike = await (latinKey === key
+    ? nearSpellings(pool, key)
+    : citiesNamed(pool, [latinKey]));
+  return alike.map(asSuggestion);
+}
+
+function shortlist(candidates: Candidate[], lang: Language): Candidate[] {
+  const score = ({ weight, exact, countryCode }: Candidate) =>
+    weight +
+    (exact ? EXACT_BONUS : 0) +
+    (HOME_COUNTRIES[lang].includes(countryCode) ? HOME_BONUS : 0);
+  const ranked = candidates
+    .toSorted((a, b) => score(b) - score(a))
+    .filter(
+      (city, at, all) => all.findIndex(({ id }) => id === city.id) === at,
+    );
+  // A village typed in full stays on the list, however many cities start so.
+  const firstExact = ranked.findIndex(({ exact }) => exact);
+  const last = Math.max(SUGGESTIONS - 1, firstExact);
+  return ranked.filter((_, at) => at < SUGGESTIONS - 1 || at === last);
+}
 
 export async function findCity(
   pool: pg.Pool,
   query: string,
   lang: Language,
 ): Promise<CityMatch | null> {
-  const key = cityKey(query);
-  if (key === '') return null;
-  const wholeKey = cityKey(withoutCitySuffix(query));
-  const hits = await citiesStartingWith(pool, key, wholeKey);
-  const [best, ...alternatives] = hits
-    .map(hit => {
-      const exact = hit.key === key || hit.key === wholeKey;
-      const score = hit.prominence + (exact ? 1.5 : 0) + (hit.isMain ? 1 : 0);
-      return { ...hit, exact, score };
-    })
-    .sort((a, b) => b.score - a.score)
-    .filter((hit, at, all) => all.findIndex(({ id }) => id === hit.id) === at)
-    .slice(0, 8)
-    .map(hit => describeCity(hit, query, lang));
+  if (cityKey(query) === '') return null;
+  const candidates = await candidatesFor(pool, query);
+  const [best, ...alternatives] = shortlist(candidates, lang).map(city =>
+    describeCity(city, query, lang),
+  );
   return best ? { ...best, alternatives } : null;
 }

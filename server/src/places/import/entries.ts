@@ -44,12 +44,14 @@ export interface BadRow {
   problem: string;
 }
 
+export type OnProgress = (share: number, activity?: string) => void;
+
 /** One file's worth of the gazetteer. Loading it replaces the source of the same name. */
 export interface Source {
   name: string;
   /** Where it came from, which tells a new edition from an unrelated namesake. */
   origin: string;
-  read(onProgress: (share: number) => void): AsyncIterable<Entry | BadRow>;
+  read(onProgress: OnProgress): AsyncIterable<Entry | BadRow>;
 }
 
 /** A failure whose message tells the operator what to mend. */

@@ -1,56 +1,102 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { parse } from 'node:path';
-import { createInterface } from 'node:readline';
-import type { Source } from './entries';
+import { basename, dirname, resolve } from 'node:path';
+import { ImportError, type BadRow, type Entry, type Source } from './entries';
+import { RowError } from './formats/fields';
+import type { Row } from './formats/format';
 import {
-  readCount,
-  readName,
-  readOtherNames,
-  readPoint,
-} from './formats/fields';
+  geonamesAlternateNames,
+  geonamesFeatures,
+  geonamesRegions,
+} from './formats/geonames';
+import { openStreetMap } from './formats/openStreetMap';
+import { placeTable } from './formats/placeTable';
+import { isUrl, openFiles } from './openFiles';
+import { decodeUtf8, LINE_BREAK, peek } from './text';
 
-const TYPED_SCRIPTS =
-  /^(?!\p{Ll})[\p{sc=Latin}\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/u;
+const FORMATS = [
+  geonamesFeatures,
+  geonamesRegions,
+  geonamesAlternateNames,
+  openStreetMap,
+  placeTable,
+];
+const LINES_TO_TELL_A_FORMAT = 30;
 
-export function fileSource(path: string): Source {
+/** Only one file in the world has each of these names, wherever its copy lies. */
+const GEONAMES_DUMP =
+  /^(cities\d+|allCountries|admin1CodesASCII|alternateNames(V2)?)$/;
+
+function readerFor(opening: string) {
+  const firstLines = opening.split(LINE_BREAK, LINES_TO_TELL_A_FORMAT);
+  for (const format of FORMATS) {
+    const reader = format(firstLines);
+    if (reader) return reader;
+  }
+  throw new ImportError(
+    opening.trim() === ''
+      ? 'the file is empty'
+      : 'this is not a GeoNames dump, a GeoJSON sequence, or a table whose header has name, lat and lon',
+  );
+}
+
+function parseRow(file: string, { line, parse }: Row): Entry | BadRow | null {
+  try {
+    return parse();
+  } catch (error) {
+    if (!(error instanceof RowError)) throw error;
+    return { type: 'bad', file, line, problem: error.message };
+  }
+}
+
+async function* readFile(file: string, bytes: AsyncIterable<Uint8Array>) {
+  const chunks = decodeUtf8(bytes);
+  try {
+    const { opening, text } = await peek(chunks);
+    for await (const row of readerFor(opening)(text)) {
+      const entry = parseRow(file, row);
+      if (entry) yield entry;
+    }
+  } finally {
+    await chunks.return();
+  }
+}
+
+function describeFailure(error: NodeJS.ErrnoException): string {
+  if (error.code === 'ENOENT') return 'there is no such file';
+  if (error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') {
+    return 'this is not UTF-8 text. From a spreadsheet, save as CSV UTF-8';
+  }
+  if (error.code?.startsWith('Z_'))
+    return 'the archive is damaged or cut short';
+  return error.cause instanceof Error
+    ? `${error.message} (${error.cause.message})`
+    : error.message;
+}
+
+/** A URL's login and query may be secrets, so they are neither stored nor printed. */
+const withoutSecrets = (url: string) =>
+  url.replace(/[?#].*/, '').replace(/\/\/[^/]*@/, '//');
+
+/** A path or URL, plain, gzipped or zipped. Its content tells its format. */
+export function fileSource(location: string): Source {
+  const shown = isUrl(location) ? withoutSecrets(location) : location;
+  const name = basename(shown).replace(/(\.txt)?(\.gz|\.zip)?$/i, '');
+  const folder = dirname(isUrl(location) ? shown : resolve(location));
   return {
-    name: parse(path).name,
-    origin: path,
+    name,
+    origin: GEONAMES_DUMP.test(name) ? 'GeoNames' : folder,
     async *read(onProgress) {
-      const { size } = await stat(path);
-      const input = createReadStream(path);
-      const lines = createInterface({ input });
-      input.on('data', () => onProgress(input.bytesRead / size));
-      for await (const line of lines) {
-        const fields = line.split('\t');
-        const at = (index: number) => fields[index] ?? '';
-        if (fields.length === 19) {
-          yield {
-            type: 'city',
-            geonameId: readCount('id', at(0)),
-            name: readName(at(1)),
-            otherNames: readOtherNames(
-              at(3)
-                .split(',')
-                .filter(name => TYPED_SCRIPTS.test(name)),
-            ),
-            ...readPoint(at(4), at(5)),
-            featureCode: at(7),
-            countryCode: at(8),
-            regionCode: at(10),
-            population: readCount('population', at(14)),
-          };
-        } else if (fields.length >= 3 && at(0) !== 'name') {
-          yield {
-            type: 'place',
-            name: readName(at(0)),
-            ...readPoint(at(1), at(2)),
-            kind: at(3),
-            rank: Number(at(4)),
-            otherNames: readOtherNames(at(5).split('|')),
-          };
+      let file = shown;
+      try {
+        for await (const { member, bytes } of openFiles(location, onProgress)) {
+          file = member ? `${shown}/${member}` : shown;
+          yield* readFile(file, bytes);
         }
+      } catch (cause) {
+        const problem = describeFailure(cause as Error).replace(
+          location,
+          shown,
+        );
+        throw new ImportError(`${file}: ${problem}.`, { cause });
       }
     },
   };

@@ -7,10 +7,10 @@ import type { CityEntry, Entry, PlaceEntry } from './entries';
 export const COLUMNS = {
   cities:
     'geoname_id, name, script_names, lat, lon, country_code, region_code, population, prominence',
-  city_keys: 'geoname_id, key, is_main, spellings, prominence',
+  city_keys: 'geoname_id, key, is_main, spellings, weight',
   regions: 'code, geoname_id, name',
   translations: 'geoname_id, lang, name, key, preference',
-  place_keys: 'key, name, alias, lat, lon, kind, rank',
+  place_keys: 'key, name, alias, lat, lon, rank',
 };
 export type Table = keyof typeof COLUMNS;
 export type Value = string | number | boolean | null;
@@ -24,6 +24,9 @@ const PROMINENCE_BY_FEATURE = new Map([
   ['PPLA', 0.1], // a region's capital
   ['PPLX', -0.5], // a part of another city
 ]);
+
+/** Most of a city's other Latin names are former ones, or from other languages. */
+const otherNamePenalty = (key: string) => (/^[a-z]/.test(key) ? 1.2 : 0);
 
 const isUsable = (key: string) => key !== '' && key.length <= MAX_KEY_LENGTH;
 
@@ -39,15 +42,15 @@ function namesByKey(names: string[], keysOf: (name: string) => string[]) {
 
 function cityRows(city: CityEntry): TableRow[] {
   const { geonameId, name, otherNames, countryCode, population } = city;
-  const prominence = (
+  const prominence =
     Math.log10(population + 100) +
-    (PROMINENCE_BY_FEATURE.get(city.featureCode) ?? 0)
-  ).toFixed(4);
+    (PROMINENCE_BY_FEATURE.get(city.featureCode) ?? 0);
   const keyRows = namesByKey([name, ...otherNames], cityKeysOf).map(
-    ([key, names]): TableRow => [
-      'city_keys',
-      [geonameId, key, names[0] === name, names.join('\t'), prominence],
-    ],
+    ([key, names]): TableRow => {
+      const isMain = names[0] === name;
+      const weight = prominence - (isMain ? 0 : otherNamePenalty(key));
+      return ['city_keys', [geonameId, key, isMain, names.join('\t'), weight]];
+    },
   );
   const values = [
     geonameId,
@@ -65,12 +68,12 @@ function cityRows(city: CityEntry): TableRow[] {
 
 function placeRows(place: PlaceEntry): TableRow[] {
   const { name, otherNames, lat, lon, kind, rank } = place;
-  return namesByKey([name, ...otherNames], placeKeysOf).flatMap(
-    ([key, names]) =>
-      names.map((alias): TableRow => [
-        'place_keys',
-        [key, name, alias === name ? null : alias, lat, lon, kind, rank],
-      ]),
+  const keysOf = (alias: string) => placeKeysOf(alias, kind);
+  return namesByKey([name, ...otherNames], keysOf).flatMap(([key, names]) =>
+    names.map((alias): TableRow => [
+      'place_keys',
+      [key, name, alias === name ? null : alias, lat, lon, rank],
+    ]),
   );
 }
 

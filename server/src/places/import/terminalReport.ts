@@ -34,11 +34,11 @@ export async function withTerminalReport(
   }
 
   const report: ImportOptions = {
-    onProgress({ name }, share) {
+    onProgress({ name }, share, activity = 'Loading') {
       if (!bar) {
         bar = new SingleBar(
           {
-            format: '{bar} {percentage}% {name}',
+            format: '{bar} {percentage}% {activity} {name}',
             barsize: 24,
             clearOnComplete: true,
             noTTYOutput: true,
@@ -47,9 +47,9 @@ export async function withTerminalReport(
           },
           Presets.shades_classic,
         );
-        bar.start(1, share, { name });
+        bar.start(1, share, { name, activity });
       }
-      bar.update(share);
+      bar.update(share, { activity });
     },
     onBadRow({ file, line, problem }) {
       badRows += 1;

@@ -1,0 +1,58 @@
+import { isDistinctive } from './placeKeys';
+import { reworded, type Rule } from './reading';
+import { cuts } from './surroundings';
+import { hasRole, means, type Term } from './terms';
+import { PARTS_OF_TOWN } from './vocabulary';
+import { impliedType } from './wordRules';
+
+/** Drops the "north of" that is left of "Ninna-ji, north of Kyoto". */
+function withoutPartOfTown(words: Term[]): Term[][] {
+  const [part, link] = words.slice(-2);
+  return part && means(part, PARTS_OF_TOWN) && link?.role === 'small'
+    ? [words.slice(0, -2)]
+    : [];
+}
+
+/** "Sensō-ji Asakusa" is a Sensō-ji that lies in Asakusa. */
+export const withoutLocality: Rule = (from, around) =>
+  cuts(from.words).flatMap(({ before, run, after }) => {
+    if (before.length > 0 && after.length > 0) return [];
+    const near = around.locate(run);
+    if (near.length === 0) return [];
+    // In "Bunkamura Shibuya" either word could be the district. It is the last.
+    const mayLead =
+      near.some(({ names }) => names.length > 0) ||
+      hasRole(after, 'type') ||
+      impliedType(after, around) !== undefined;
+    return [before, ...withoutPartOfTown(before), mayLead ? after : []]
+      .filter(isDistinctive)
+      .map(words => reworded(from, words, 'trimmed', near));
+  });
+
+const onEitherSide = (words: Term[], names: Term[][]) =>
+  names.flatMap(name => [
+    [...name, ...words],
+    [...words, ...name],
+  ]);
+
+/** "Cathédrale de Mayence" is Mainz Cathedral. */
+export const withTownRenamed: Rule = (from, { locate }) =>
+  cuts(from.words).flatMap(({ before, run, after }) =>
+    onEitherSide(
+      [...before, ...after],
+      locate(run).flatMap(({ names }) => names),
+    ).map(words => reworded(from, words, 'respelled')),
+  );
+
+/** "Humboldt University" is listed as "Humboldt University of Berlin". */
+export const withTownAdded: Rule = (from, { city }) => {
+  // "Gion National Museum" must not lose its district and turn into Kyoto's.
+  const isInCity = from.near.length === 0 || hasRole(from.words, 'proper');
+  const towns = [...from.near, ...(city && isInCity ? [city] : [])];
+  return isDistinctive(from.words)
+    ? onEitherSide(
+        from.words,
+        [...new Set(towns)].flatMap(({ names }) => names),
+      ).map(words => reworded(from, words, 'trimmed'))
+    : [];
+};
