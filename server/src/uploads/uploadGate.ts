@@ -51,7 +51,7 @@ async function receive(c: Context, maxBytes: number, withinMs: number) {
  */
 export function createUploadGate({
   maxLiveUploads,
-  waitMs = 15_000,
+  waitMs = 20_000,
   receiveMs = 25_000,
 }: UploadLimits): UploadGate {
   const capacity = maxLiveUploads * unitsOf(LIMITS.imageBytes);
