@@ -25,7 +25,7 @@ export interface ReportInput {
 
 export const highlightKey = (day: number) => `day${day}`;
 
-export function reportDraftSchema(highlightDays: number[]) {
+function reportDraftSchema(highlightDays: number[]) {
   return z.object({
     discoveries: z
       .array(z.object({ evidence: z.array(z.string()), text: passageSchema }))

@@ -4,7 +4,7 @@ import { LANGUAGE_NAMES } from './languageNames';
 
 export type TranslationInput = TranslateTextRequest;
 
-export const translationDraftSchema = z.object({
+const translationDraftSchema = z.object({
   translation: z.string().trim().refine(Boolean),
   /** Empty unless the target is Chinese, Japanese or Korean. */
   reading: z.string().trim(),
