@@ -21,7 +21,7 @@ CREATE TABLE cities (
   country_code text NOT NULL,
   region_code text COLLATE "C" NOT NULL,
   population integer NOT NULL,
-  -- The population's logarithm, raised for a capital.
+  -- The population's logarithm, raised for a capital or a famous city.
   prominence real NOT NULL
 );
 CREATE INDEX ON cities (geoname_id);
@@ -40,9 +40,9 @@ CREATE TABLE city_keys (
 );
 CREATE INDEX ON city_keys (key);
 -- A short prefix is answered from large cities, without reading the villages.
-CREATE INDEX ON city_keys (key) WHERE weight >= 6;
-CREATE INDEX ON city_keys (key) WHERE weight >= 5 AND weight < 6;
-CREATE INDEX ON city_keys (key) WHERE weight >= 4 AND weight < 5;
+CREATE INDEX ON city_keys (key) WHERE weight >= 6.5;
+CREATE INDEX ON city_keys (key) WHERE weight >= 5.5 AND weight < 6.5;
+CREATE INDEX ON city_keys (key) WHERE weight >= 4.5 AND weight < 5.5;
 
 CREATE TABLE regions (
   source_id integer NOT NULL,

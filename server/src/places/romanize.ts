@@ -6,5 +6,8 @@ export function romanize(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/[가-힣]+/g, syllables => romanizeHangul(syllables))
-    .replace(/[ぁ-ゖァ-ヶー]+/g, kana => toRomaji(kana.replaceAll('ー', '')));
+    .replace(/[ぁ-ゖァ-ヶー]+/g, kana =>
+      // Names in Latin letters leave long vowels unmarked: Tokyo, not Toukyou.
+      toRomaji(kana.replaceAll('ー', '')).replace(/([ou])u/g, '$1'),
+    );
 }

@@ -49,10 +49,10 @@ const LONGER_KEY = 'key > $1 AND key < $1 || chr(1114111)';
 
 /** Largest first, as the partial indexes have them. Reading stops at the limit. */
 const SIZE_BANDS = [
-  'weight >= 6',
-  'weight >= 5 AND weight < 6',
-  'weight >= 4 AND weight < 5',
-  'weight < 4',
+  'weight >= 6.5',
+  'weight >= 5.5 AND weight < 6.5',
+  'weight >= 4.5 AND weight < 5.5',
+  'weight < 4.5',
 ];
 
 const COMPLETIONS = SIZE_BANDS.map(

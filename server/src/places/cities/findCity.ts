@@ -1,5 +1,6 @@
 import type { CityMatch, Language } from '@temavia/contract';
 import type pg from 'pg';
+import { foldedWords } from '../fold';
 import { romanize } from '../romanize';
 import { cityKey, withoutCitySuffix } from './cityKeys';
 import { citiesNamed, citiesStartingWith, type CityHit } from './cityQueries';
@@ -13,6 +14,7 @@ const SUGGESTIONS = 8;
 
 // Weights are logarithms: a whole name counts as a hundred times the population.
 const EXACT_BONUS = 2;
+const FIRST_WORDS_BONUS = 1;
 const HOME_BONUS = 0.5;
 
 /** A learner more often means a namesake where their own language is spoken. */
@@ -26,6 +28,12 @@ const HOME_COUNTRIES: Record<Language, string[]> = {
 };
 
 const asSuggestion = (hit: CityHit): Candidate => ({ ...hit, exact: false });
+
+const spaced = (name: string) => `${foldedWords(name).join(' ')} `;
+
+/** Keys run words together; this minds the gaps. */
+const opensWith = ({ spellings }: CityHit, words: string) =>
+  spellings.split('\t').some(name => spaced(name).startsWith(words));
 
 async function byName(pool: pg.Pool, query: string): Promise<Candidate[]> {
   const keys = [cityKey(query), cityKey(withoutCitySuffix(query))] as const;
@@ -55,29 +63,41 @@ async function byQualifiedName(pool: pg.Pool, query: string) {
   };
 }
 
+async function byLikeness(pool: pg.Pool, query: string) {
+  const name = query.replace(/[,(].*/s, '');
+  const [key, latinKey] = [cityKey(name), cityKey(romanize(name))];
+  const hits = await (latinKey === key
+    ? nearSpellings(pool, key)
+    : citiesNamed(pool, [latinKey]));
+  return hits.map(asSuggestion);
+}
+
 async function candidatesFor(pool: pg.Pool, query: string) {
   const named = await byName(pool, query);
   if (named.some(({ exact }) => exact)) return named;
 
   const { fitting, unconfirmed } = await byQualifiedName(pool, query);
-  if (named.length + fitting.length > 0) return [...named, ...fitting];
-  if (unconfirmed.length > 0) return unconfirmed;
-
-  const name = query.replace(/[,(].*/s, '');
-  const [key, latinKey] = [cityKey(name), cityKey(romanize(name))];
-  const alike = await (latinKey === key
-    ? nearSpellings(pool, key)
-    : citiesNamed(pool, [latinKey]));
-  return alike.map(asSuggestion);
+  const typed = spaced(query).trimEnd();
+  if (fitting.length > 0 || named.some(city => opensWith(city, typed))) {
+    return [...named, ...fitting];
+  }
+  const guesses =
+    unconfirmed.length > 0 ? unconfirmed : await byLikeness(pool, query);
+  return [...named, ...guesses];
 }
 
-function shortlist(candidates: Candidate[], lang: Language): Candidate[] {
-  const score = ({ weight, exact, countryCode }: Candidate) =>
-    weight +
-    (exact ? EXACT_BONUS : 0) +
-    (HOME_COUNTRIES[lang].includes(countryCode) ? HOME_BONUS : 0);
+function shortlist(candidates: Candidate[], query: string, lang: Language) {
+  const words = spaced(query);
+  const nameBonus = (city: Candidate) =>
+    city.exact ? EXACT_BONUS : opensWith(city, words) ? FIRST_WORDS_BONUS : 0;
+  const homeBonus = ({ countryCode }: Candidate) =>
+    HOME_COUNTRIES[lang].includes(countryCode) ? HOME_BONUS : 0;
   const ranked = candidates
-    .toSorted((a, b) => score(b) - score(a))
+    .map(city => ({
+      ...city,
+      score: city.weight + nameBonus(city) + homeBonus(city),
+    }))
+    .sort((a, b) => b.score - a.score)
     .filter(
       (city, at, all) => all.findIndex(({ id }) => id === city.id) === at,
     );
@@ -94,7 +114,7 @@ export async function findCity(
 ): Promise<CityMatch | null> {
   if (cityKey(query) === '') return null;
   const candidates = await candidatesFor(pool, query);
-  const [best, ...alternatives] = shortlist(candidates, lang).map(city =>
+  const [best, ...alternatives] = shortlist(candidates, query, lang).map(city =>
     describeCity(city, query, lang),
   );
   return best ? { ...best, alternatives } : null;

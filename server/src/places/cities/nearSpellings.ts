@@ -33,7 +33,7 @@ export async function nearSpellings(
   if (!CORRECTABLE.test(key)) return [];
   const slips = await citiesNamed(pool, oneSlipFrom(key));
   // A slip away from a name that few use is a coincidence.
-  const likely = slips.filter(hit => hit.isMain || hit.weight >= 4.5);
+  const likely = slips.filter(hit => hit.isMain || hit.weight >= 5);
   if (likely.length > 0 || key.length < LONG_NAME) return likely;
 
   const alike = await largeCityKeys(pool, key.slice(0, TRUSTED_LETTERS));

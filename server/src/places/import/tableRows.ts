@@ -26,7 +26,7 @@ const PROMINENCE_BY_FEATURE = new Map([
 ]);
 
 /** Most of a city's other Latin names are former ones, or from other languages. */
-const otherNamePenalty = (key: string) => (/^[a-z]/.test(key) ? 1.2 : 0);
+const otherNamePenalty = (key: string) => (/^[a-z]/.test(key) ? 1.5 : 0);
 
 const isUsable = (key: string) => key !== '' && key.length <= MAX_KEY_LENGTH;
 
@@ -44,6 +44,8 @@ function cityRows(city: CityEntry): TableRow[] {
   const { geonameId, name, otherNames, countryCode, population } = city;
   const prominence =
     Math.log10(population + 100) +
+    // A city with names in many languages is one that people travel to.
+    0.5 * Math.log10(otherNames.length + 1) +
     (PROMINENCE_BY_FEATURE.get(city.featureCode) ?? 0);
   const keyRows = namesByKey([name, ...otherNames], cityKeysOf).map(
     ([key, names]): TableRow => {

@@ -2,7 +2,7 @@ import { distanceKm, type Bbox, type PlaceMatch } from '@temavia/contract';
 import type pg from 'pg';
 import { boxAround } from '../boxes';
 import { choosePlace, type Evidence } from './choosePlace';
-import { isCommonplace, keysOf } from './placeKeys';
+import { keysOf } from './placeKeys';
 import { placesNamed, type PlaceHit } from './placeQueries';
 import { asGiven, type Reading } from './reading';
 import { readingsOf } from './readings';
@@ -15,16 +15,9 @@ const MAX_WORDS_TO_REWORD = 20;
 
 const letters = (words: Term[]) => textOf(words).replaceAll(' ', '');
 
-function isNearEnough(hit: PlaceHit, { words, near }: Reading): boolean {
-  // People are loose about the district of a place whose name is its own.
-  const slack = isCommonplace(words) ? 1 : 2;
-  return (
-    near.length === 0 ||
-    near.some(
-      locality => distanceKm(locality, hit) <= slack * locality.radiusKm,
-    )
-  );
-}
+const isNearEnough = (hit: PlaceHit, { near }: Reading) =>
+  near.length === 0 ||
+  near.some(locality => distanceKm(locality, hit) <= locality.radiusKm);
 
 async function gatherEvidence(
   pool: pg.Pool,

@@ -1,6 +1,6 @@
-import { isDistinctive } from './placeKeys';
+import { isCommonplace, isDistinctive } from './placeKeys';
 import { reworded, type Rule } from './reading';
-import { cuts } from './surroundings';
+import { cuts, type Locality, type Surroundings } from './surroundings';
 import { hasRole, means, type Term } from './terms';
 import { PARTS_OF_TOWN } from './vocabulary';
 import { impliedType } from './wordRules';
@@ -13,20 +13,34 @@ function withoutPartOfTown(words: Term[]): Term[][] {
     : [];
 }
 
+const isTown = ({ names }: Locality) => names.length > 0;
+
+/** People are loose about the district of a place whose name is all its own. */
+export function reach(near: Locality[], words: Term[], around: Surroundings) {
+  const mentionsTown = around.mentionedIn(words).some(isTown);
+  return isCommonplace(words) || mentionsTown
+    ? near
+    : near.map(locality => ({ ...locality, radiusKm: 2 * locality.radiusKm }));
+}
+
 /** "Sensō-ji Asakusa" is a Sensō-ji that lies in Asakusa. */
 export const withoutLocality: Rule = (from, around) =>
   cuts(from.words).flatMap(({ before, run, after }) => {
-    if (before.length > 0 && after.length > 0) return [];
     const near = around.locate(run);
-    if (near.length === 0) return [];
-    // In "Bunkamura Shibuya" either word could be the district. It is the last.
-    const mayLead =
-      near.some(({ names }) => names.length > 0) ||
-      hasRole(after, 'type') ||
-      impliedType(after, around) !== undefined;
-    return [before, ...withoutPartOfTown(before), mayLead ? after : []]
-      .filter(isDistinctive)
-      .map(words => reworded(from, words, 'trimmed', near));
+    if (near.length === 0 || (before.length > 0 && after.length > 0)) return [];
+    const keep = (words: Term[], how: 'trimmed' | 'guessed' = 'trimmed') =>
+      isDistinctive(words)
+        ? [reworded(from, words, how, reach(near, words, around))]
+        : [];
+    if (after.length === 0) {
+      return [before, ...withoutPartOfTown(before)].flatMap(words =>
+        keep(words),
+      );
+    }
+    if (near.some(isTown)) return keep(after);
+    // What leads may be the place itself, as in "Bunkamura Shibuya".
+    const isPlace = hasRole(after, 'type') || impliedType(after, around);
+    return isPlace ? keep(after, 'guessed') : [];
   });
 
 const onEitherSide = (words: Term[], names: Term[][]) =>

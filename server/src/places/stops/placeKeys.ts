@@ -3,6 +3,9 @@ import { hasRole, says, termsOf, withoutRole, type Term } from './terms';
 
 const MAX_SENSES = 4;
 
+/** The Solomon R. Guggenheim Museum is known as the Guggenheim Museum. */
+const AFTER_INITIAL = /(?<=^\p{L}+ \p{Lu}\. )\p{L}+ .+/u;
+
 /**
  * A key is a name's proper words run together, then its common words
  * translated and sorted: "Château de Nijō" and "Nijo Castle" are `nijo castle`.
@@ -19,6 +22,8 @@ export function keysOf(name: Term[]): string[] {
         .slice(0, MAX_SENSES);
     }
   }
+  // Nihombashi and Nihonbashi are two romanisations of one name.
+  proper = proper.replace(/m(?=[bp])/g, 'n');
   return readings.map(meanings =>
     [proper, ...[...new Set(meanings)].sort()].join(' '),
   );
@@ -57,7 +62,8 @@ export function placeKeysOf(name: string, kind: string): string[] {
       const whole = termsOf(spelling);
       const { head } = splitName(spelling);
       const short = head === spelling ? whole : termsOf(head);
-      const forms = [short, withoutRole(short, 'filler')].filter(
+      const bySurname = head.match(AFTER_INITIAL)?.map(termsOf) ?? [];
+      const forms = [short, withoutRole(short, 'filler'), ...bySurname].filter(
         form => form.length < whole.length && isDistinctive(form),
       );
       return [whole, ...forms];

@@ -1,5 +1,6 @@
 import { romanize } from '../romanize';
 import {
+  reach,
   withoutLocality,
   withTownAdded,
   withTownRenamed,
@@ -12,13 +13,20 @@ import {
   withEndingRespelled,
   withOptionalWord,
   withoutFillers,
+  withoutGermanEnding,
 } from './wordRules';
 
 /** Each stage reads on from all that came before; rules of one stage do not combine. */
 const STAGES: Rule[][] = [
   [withoutFillers],
   [withoutLocality],
-  [withTownRenamed, withTownAdded, withEndingRespelled, withOptionalWord],
+  [
+    withTownRenamed,
+    withTownAdded,
+    withEndingRespelled,
+    withoutGermanEnding,
+    withOptionalWord,
+  ],
 ];
 
 /** Korean type words that follow a name, and are translated rather than sounded out. */
@@ -30,7 +38,7 @@ function soundedOut(name: string) {
 }
 
 /** The name whole, without its notes, and each note in brackets that is a name itself. */
-function partsOf(name: string, { locate }: Surroundings): Reading[] {
+function partsOf(name: string, around: Surroundings): Reading[] {
   const whole = asGiven(name);
   const parts = [whole];
   const { head, afterComma, bracketed } = splitName(name);
@@ -41,13 +49,15 @@ function partsOf(name: string, { locate }: Surroundings): Reading[] {
   }
 
   const words = termsOf(head);
-  const located = [...afterComma, ...bracketed].map(termsOf).map(locate);
+  const located = [...afterComma, ...bracketed].map(termsOf).map(around.locate);
   // "St Mary's, Hampstead" is no other St Mary's, even where Hampstead is unknown.
   const isLost =
     isCommonplace(words) && afterComma.length > 0 && located[0]?.length === 0;
   if (located.length > 0 && isDistinctive(words) && !isLost) {
     const near = located.find(localities => localities.length > 0);
-    parts.push(reworded(whole, words, 'trimmed', near));
+    parts.push(
+      reworded(whole, words, 'trimmed', near && reach(near, words, around)),
+    );
   }
 
   for (const note of bracketed.map(termsOf)) {

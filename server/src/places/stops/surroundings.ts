@@ -5,7 +5,8 @@ import { cityKey, withoutCitySuffix } from '../cities/cityKeys';
 import { countryOf } from '../cities/countries';
 import { keysOf, splitName } from './placeKeys';
 import { placesNamed, townsNamed, type TownHit } from './placeQueries';
-import { hasRole, termsOf, textOf, type Term } from './terms';
+import { hasRole, means, termsOf, textOf, type Term } from './terms';
+import { GERMAN_SPEAKING } from './vocabulary';
 
 /** A town or district that a stop's name mentions. The stop has to lie near it. */
 export interface Locality extends Point {
@@ -19,16 +20,15 @@ export interface Surroundings {
   countryCode: string;
   /** The localities in the box that these words name. */
   locate(words: Term[]): Locality[];
-  mentionsLocality(name: Term[]): boolean;
+  mentionedIn(name: Term[]): Locality[];
 }
 
 const DISTRICT_RADIUS_KM = 2.5;
 /** A town whose centre lies just outside the box still reaches into it. */
 const OUTSKIRTS_KM = 10;
-/** Where Hamburg's Kunsthalle is the Hamburger Kunsthalle. */
-const GERMAN_SPEAKING = ['DE', 'AT', 'CH'];
-
 const LONGEST_LOCALITY = 4;
+/** Places wide enough for other places to lie in. */
+const WIDE_TYPES = ['mount', 'island', 'park'];
 
 /** Each short run that starts or ends on a proper word, with what stands around it. */
 export function cuts(words: Term[]) {
@@ -55,7 +55,8 @@ function possibleLocalities(name: string): Term[][] {
 
 /** A district is known by its own row, or by its station's. */
 const districtKeys = (words: Term[]) =>
-  hasRole(words, 'proper') && !hasRole(words, 'type')
+  hasRole(words, 'proper') &&
+  words.every(word => word.role !== 'type' || means(word, WIDE_TYPES))
     ? [words, [...words, ...termsOf('station')]].flatMap(keysOf)
     : [];
 
@@ -126,7 +127,6 @@ export async function surroundingsOf(
     city,
     countryCode,
     locate,
-    mentionsLocality: name =>
-      cuts(name).some(({ run }) => locate(run).length > 0),
+    mentionedIn: name => cuts(name).flatMap(({ run }) => locate(run)),
   };
 }

@@ -46,6 +46,9 @@ aquarium, acuario, acquario, 水族館
 observatory, observatoire, sternwarte, observatorio, 天文台
 square, place, platz, plaza, piazza, praça, plein, 広場, 광장
 street, rue, straße, calle, straat, dōri
+path, walk, trail, promenade, chemin, sentier, weg
+prison, gefängnis, cárcel
+aqueduct, aqueduc, aquädukt, acueducto
 station, railway station, train station, terminal, gare, bahnhof, estación, stazione, 駅, 站, 역
 airport, aéroport, flughafen, aeropuerto, 空港, 机场, 공항
 harbour, harbor, port, hafen
@@ -125,6 +128,11 @@ mary, marie, marien, maria
 michael, michel, michaelis, michele, miguel
 nicholas, nicolas, nikolai, nikolaus, nicola
 stephen, étienne, stephan, stephans, stefano
+king, roi, könig, rey
+queen, reine, königin, reina
+emperor, empereur, kaiser
+duke, duc, herzog
+duchess, duchesse, herzogin
 anthony, antoine, antonius, antonio
 `;
 
@@ -169,6 +177,9 @@ export const TYPE_ENDINGS: Record<string, Record<string, string[]>> = {
   },
 };
 
+/** Where names take -er: Hamburger Kunsthalle, Brandenburger Tor. */
+export const GERMAN_SPEAKING = ['DE', 'AT', 'CH'];
+
 export const OWNERS = ['national', 'prefectural', 'municipal'];
 
 /** As in "northern Kyoto" and "centre de Paris". */
@@ -183,4 +194,4 @@ export const PARTS_OF_TOWN = [
 
 /** Said after a name without changing which place is meant. */
 export const FILLER_WORDS = `building bâtiment gebäude district quarter quartier viertel area
-neighbourhood neighborhood ruins ruines ruine remains restes vestiges site complex grounds precinct campus`;
+neighbourhood neighborhood ruins ruines ruine remains restes vestiges site complex grounds precinct campus zone alley`;

@@ -10,7 +10,7 @@ import {
   withoutRole,
   type Term,
 } from './terms';
-import { OWNERS, TYPE_ENDINGS } from './vocabulary';
+import { GERMAN_SPEAKING, OWNERS, TYPE_ENDINGS } from './vocabulary';
 
 const without = (words: Term[], meaning: string) =>
   words.filter(word => !means(word, [meaning]));
@@ -58,13 +58,22 @@ export const withEndingRespelled: Rule = (from, around) => {
     .map(respelled => reworded(from, respelled, 'respelled'));
 };
 
+/** "Brandenburger Tor" is the Brandenburg Gate. */
+export const withoutGermanEnding: Rule = (from, { countryCode }) => {
+  const [first, ...rest] = withoutRole(from.words, 'small');
+  const stem = first?.role === 'proper' && /^(.{5,})er$/.exec(first.text)?.[1];
+  return stem && hasRole(rest, 'type') && GERMAN_SPEAKING.includes(countryCode)
+    ? [reworded(from, [properTerm(stem), ...rest], 'respelled')]
+    : [];
+};
+
 /** Words that people leave out: the (National) Picasso (Art) (Museum). */
-export const withOptionalWord: Rule = (from, { mentionsLocality }) => {
+export const withOptionalWord: Rule = (from, { mentionedIn }) => {
   const { words } = from;
   if (!hasRole(words, 'proper')) return [];
   const unsaidOwners = says(words, OWNERS) ? [] : OWNERS;
   let optional: string[] = [];
-  if (mentionsLocality(words)) {
+  if (mentionedIn(words).length > 0) {
     // A town's national museum is not its other museum, so "national" has to stay.
     if (says(words, ['municipal'])) optional = ['municipal'];
     else if (hasRole(words, 'describing')) optional = unsaidOwners;
