@@ -1,1 +1,77 @@
-export const record = {};
+export const record = {
+  title: '记录',
+  search: '搜索此记录',
+  addNote: '添加笔记',
+  filters: '显示',
+  filter: {
+    all: '全部',
+    notes: '笔记',
+    translations: '翻译',
+    photos: '照片',
+    phrases: '常用语',
+  },
+  showAll: '显示全部',
+  empty: {
+    all: {
+      title: '还没有记录',
+      message: '你的反思、笔记、翻译和照片提问会按天汇集在这里。',
+    },
+    unfiled: {
+      title: '没有未归档的内容',
+      message: '不属于任何旅程的笔记、翻译和照片会放在这里。',
+    },
+    notes: {
+      title: '还没有笔记',
+      message: '趁印象还新，记下你的观察。',
+    },
+    translations: {
+      title: '还没有翻译',
+      message: '你在“翻译”中说出或输入的内容会保存为对话。',
+    },
+    photos: {
+      title: '还没有照片',
+      message: '把相机对准铭牌、展品或建筑，然后提问。',
+    },
+    phrases: {
+      title: '还没有常用语',
+      message: '给翻译加星标，即可存为常用语。',
+    },
+  },
+  beforeTrip: '出发前',
+  afterTrip: '旅程结束后',
+  type: {
+    reflection: '反思',
+    note: '笔记',
+    translation: '翻译',
+    phrase: '常用语',
+    conversation: '对话',
+    photo: '照片提问',
+    keptPhoto: '照片',
+  },
+  turns_other: '{{count, number}}句',
+  starred_other: '{{count, number}}条常用语',
+  followUp: '追问',
+  notAsked: '尚未提问',
+  askNow: '现在提问',
+  actionsFor: '更多操作：{{name}}',
+  move: '移到其他旅程',
+  moveTo: '移到',
+  moved: '已移到{{name}}',
+  deleted: '已删除',
+  deleteTitle: {
+    reflection: '删除这条反思？',
+    note: '删除这条笔记？',
+    translation: '删除这条翻译？',
+    phrase: '删除这条常用语？',
+    conversation: '删除这段对话？',
+    photo: '删除这条照片提问？',
+    keptPhoto: '删除这张照片？',
+  },
+  deleting: {
+    text: '你写的内容将从这部手机上永久删除。',
+    translations_other:
+      '{{count, number}}条翻译将从这部手机上永久删除，即使已加星标。',
+    photo_other: '照片及其{{count, number}}条提问将从这部手机上永久删除。',
+    questionOnly: '这条提问及其回答将被永久删除。照片会随其他提问保留。',
+  },
+};

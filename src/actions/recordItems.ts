@@ -1,0 +1,35 @@
+import { pathsOf } from '../storage/photoFiles';
+import {
+  recordItemMove,
+  recordItemRemoval,
+  type RecordItemRef,
+} from '../storage/recordItems';
+import { photoQuestionTable } from '../storage/tables';
+import { removeUnusedPhotos } from './photoFiles';
+import type { Runtime } from './runtime';
+
+/** A photo's files go only with its last question. */
+export async function deleteRecordItems(
+  app: Runtime,
+  items: RecordItemRef[],
+): Promise<void> {
+  const photos = await Promise.all(
+    items
+      .filter(item => item.kind === 'photo')
+      .map(({ id }) => photoQuestionTable.find(app.db, id)),
+  );
+  await app.db.write(items.map(recordItemRemoval));
+  await removeUnusedPhotos(
+    app,
+    pathsOf(photos.filter(photo => photo !== null)),
+  );
+}
+
+/** A null `journeyId` is Unfiled. */
+export function moveRecordItems(
+  app: Runtime,
+  items: RecordItemRef[],
+  journeyId: string | null,
+): Promise<void> {
+  return app.db.write(items.map(item => recordItemMove(item, journeyId)));
+}
