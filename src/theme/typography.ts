@@ -73,5 +73,9 @@ export function languageProps(lang: Language) {
 
 /** The web renderer drops `maxFontSizeMultiplier`, so it is repeated as a data attribute. */
 export function growthLimitProps(maxFontScale?: number | null) {
-  return maxFontScale ? { dataSet: { maxFontScale } } : {};
+  return maxFontScale
+    ? { maxFontSizeMultiplier: maxFontScale, dataSet: { maxFontScale } }
+    : {};
 }
+
+export const BAR_TEXT_GROWTH = 1.4;

@@ -4,6 +4,8 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/themedStyles';
 import { SPACE } from '../../theme/tokens';
+import { BAR_TEXT_GROWTH } from '../../theme/typography';
+import { TextGrowthLimit } from '../ui/AppText';
 
 interface Props {
   /** Stays at the top: a `TitleBar`, and any tabs under it. */
@@ -46,7 +48,7 @@ export function ScreenFrame({
     >
       {header ? (
         <View style={[styles.header, sides, { paddingTop: insets.top }]}>
-          {header}
+          <TextGrowthLimit value={BAR_TEXT_GROWTH}>{header}</TextGrowthLimit>
         </View>
       ) : null}
       <View style={[styles.fill, sides, bodyInsets]}>
@@ -64,7 +66,9 @@ export function ScreenFrame({
       </View>
       {footer ? (
         <View style={[styles.footer, sides, { paddingBottom: bottomInset }]}>
-          <View style={styles.footerContent}>{footer}</View>
+          <View style={styles.footerContent}>
+            <TextGrowthLimit value={BAR_TEXT_GROWTH}>{footer}</TextGrowthLimit>
+          </View>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -44,16 +44,11 @@ export function TitleBar({ title, subtitle, isTab, onBack, children }: Props) {
           role="heading"
           variant={isTab ? 'display' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
         >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText
-            variant="caption"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
+          <AppText variant="caption" numberOfLines={2}>
             {subtitle}
           </AppText>
         )}

@@ -1,4 +1,5 @@
 import type { Language } from '@temavia/contract';
+import { createContext, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useSetting } from '../../hooks/useRuntime';
 import { usePalette } from '../../theme/themedStyles';
@@ -19,6 +20,9 @@ export interface AppTextProps extends TextProps {
   lang?: Language | null;
 }
 
+/** Caps the system text size inside bars that do not scroll, so that content keeps some room. */
+export const TextGrowthLimit = createContext<number | undefined>(undefined);
+
 export function AppText({
   variant = 'body',
   weight,
@@ -29,13 +33,14 @@ export function AppText({
 }: AppTextProps) {
   const colors = usePalette();
   const uiLang = useSetting('uiLang');
+  const inheritedLimit = useContext(TextGrowthLimit);
   const usualColor =
     variant === 'caption' || variant === 'label' ? 'muted' : 'text';
   return (
     <Text
       {...languageProps(lang ?? uiLang)}
-      {...growthLimitProps(props.maxFontSizeMultiplier)}
       {...props}
+      {...growthLimitProps(props.maxFontSizeMultiplier ?? inheritedLimit)}
       style={[
         typeStyle(variant, lang ?? uiLang, weight),
         { color: colors[color ?? usualColor] },
