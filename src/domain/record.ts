@@ -22,3 +22,10 @@ export function oldestFirst(
 ): number {
   return Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt);
 }
+
+/** What the editor opens: a stored entry, a day's prompt, a stop's note or a new free note. */
+export type ReflectionTarget =
+  | { reflectionId: string }
+  | { dayId: string; prompt: string }
+  | { stopId: string }
+  | { journeyId: string | null };

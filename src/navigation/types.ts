@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReflectionTarget } from '../domain/record';
 
 export type TabParams = {
   Library: undefined;
@@ -11,13 +12,6 @@ export type TabParams = {
   Camera: { stopId?: string } | undefined;
   Settings: undefined;
 };
-
-/** What the editor opens: a stored entry, a day's prompt, a stop's note or a new free note. */
-export type ReflectionTarget =
-  | { reflectionId: string }
-  | { dayId: string; prompt: string }
-  | { stopId: string }
-  | { journeyId: string | null };
 
 /** A null `journeyId` means Unfiled. */
 export type StackParams = {

@@ -1,6 +1,6 @@
 import type { Statement } from '../device/sql';
 import type { Day, Journey, Reflection, Stop } from '../domain/entities';
-import type { ReflectionTarget } from '../navigation/types';
+import type { ReflectionTarget } from '../domain/record';
 import type { Database } from './database';
 import { dayTable, journeyTable, reflectionTable, stopTable } from './tables';
 
