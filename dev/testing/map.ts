@@ -1,5 +1,6 @@
 import type { MapService } from '../../src/device/map';
 
-export function createFakeMap() {
-  return {} satisfies MapService;
+/** A phone built without a maps key. */
+export function createFakeMap(): MapService {
+  return { Canvas: null, async openPlace() {} };
 }

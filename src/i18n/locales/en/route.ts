@@ -1,1 +1,96 @@
-export const route = {} as const;
+export const route = {
+  view: {
+    label: 'View',
+    list: 'List',
+    map: 'Map',
+  },
+  allDays: 'All days',
+  objectives: 'Learning objectives',
+  prompts: 'Reflection prompts',
+  writeReflection: 'Write a reflection',
+  record: 'Record',
+  report: 'Report',
+  stop: {
+    numbered: 'Stop {{number}}: {{name}}',
+    why: 'Why it matters',
+    questions: 'Questions to consider',
+    visited: 'Visited',
+    own: 'Your own stop',
+    unconfirmed: 'Location not confirmed',
+    writeNote: 'Write a note',
+    note: 'Your note',
+    askCamera: 'Ask with the camera',
+    openInMaps: 'Open in Maps',
+    noMapsApp: 'No maps app could open this place.',
+  },
+  distance: {
+    metres: '{{amount, number}} m in a straight line',
+    kilometres: '{{amount, number}} km in a straight line',
+  },
+  stream: {
+    planningDay: 'Planning this day',
+    writingStop: 'Writing this stop',
+    missing: 'Not generated yet',
+    whole: 'Your route is ready',
+  },
+  resume: {
+    action: 'Resume generation',
+    nothing: 'Nothing has arrived yet',
+    stops_one: '{{arrived}} of {{count}} stop arrived',
+    stops_other: '{{arrived}} of {{count}} stops arrived',
+    days_one: '{{count}} stop arrived, {{planned}} of {{days}} days planned',
+    days_other: '{{count}} stops arrived, {{planned}} of {{days}} days planned',
+    interrupted: 'Generation was interrupted.',
+    connectionLost: 'The connection was lost.',
+  },
+  map: {
+    unpinned_one: '{{count}} stop has no pin',
+    unpinned_other: '{{count}} stops have no pin',
+    offline: 'Offline: streets may be missing',
+    showList: 'Show the list',
+    noPins: {
+      title: 'No pins to show',
+      message:
+        'Only confirmed locations get a pin. In the list, Open in Maps searches for a stop by name.',
+    },
+    waiting: {
+      title: 'Pins are on their way',
+      message: 'They appear as soon as the day is planned.',
+    },
+    noKey: {
+      title: "The map isn't available",
+      message:
+        'This version of the app has no Google Maps key. In the list, Open in Maps still shows each stop in your maps app.',
+    },
+  },
+  moveStartDate: 'Move start date',
+  movedTo: 'Moved to {{dates}}',
+  edit: {
+    title: 'Edit stops',
+    locked: 'Once the whole route has arrived',
+    up: 'Move up: {{name}}',
+    down: 'Move down: {{name}}',
+    remove: 'Remove: {{name}}',
+  },
+  emptyDay: 'No stops on this day',
+  removal: {
+    title: 'Remove this stop?',
+    message:
+      '“{{name}}” leaves the route. Your notes and photos from there stay in the record.',
+    confirm: 'Remove',
+  },
+  add: {
+    title: 'Add a stop',
+    name: 'Name of the place',
+    hint: 'Its full or local name is the most likely to get a pin.',
+    missing: 'Enter the name of a place.',
+    confirm: 'Add',
+  },
+  pin: {
+    find: 'Find its pin',
+    pinned: 'Pinned on the map',
+    unknown: 'Kept without a pin: no place here has this name.',
+    offline: 'Kept without a pin. Finding one needs a connection.',
+    failed: 'Kept without a pin. Try finding one later.',
+  },
+} as const;

@@ -1,1 +1,92 @@
-export const route = {};
+export const route = {
+  view: {
+    label: '视图',
+    list: '列表',
+    map: '地图',
+  },
+  allDays: '全部',
+  objectives: '学习目标',
+  prompts: '反思问题',
+  writeReflection: '写下反思',
+  record: '记录',
+  report: '报告',
+  stop: {
+    numbered: '第{{number}}站：{{name}}',
+    why: '为什么重要',
+    questions: '思考问题',
+    visited: '已到访',
+    own: '你添加的站点',
+    unconfirmed: '位置未确认',
+    writeNote: '写笔记',
+    note: '你的笔记',
+    askCamera: '拍照提问',
+    openInMaps: '在地图中打开',
+    noMapsApp: '没有可以打开此地点的地图应用。',
+  },
+  distance: {
+    metres: '直线距离{{amount, number}}米',
+    kilometres: '直线距离{{amount, number}}公里',
+  },
+  stream: {
+    planningDay: '正在规划这一天',
+    writingStop: '正在生成此站点',
+    missing: '尚未生成',
+    whole: '路线已生成',
+  },
+  resume: {
+    action: '继续生成',
+    nothing: '尚未收到任何内容',
+    stops_other: '已收到{{arrived}}站，共{{count}}站',
+    days_other: '已收到{{count}}站，{{days}}天中已规划{{planned}}天',
+    interrupted: '生成已中断。',
+    connectionLost: '网络连接已中断。',
+  },
+  map: {
+    unpinned_other: '{{count}}个站点没有标记',
+    offline: '离线：街道可能无法显示',
+    showList: '查看列表',
+    noPins: {
+      title: '没有可显示的标记',
+      message:
+        '只有位置已确认的站点才有标记。在列表中点按“在地图中打开”即可按名称搜索。',
+    },
+    waiting: {
+      title: '标记即将显示',
+      message: '当天规划完成后就会显示。',
+    },
+    noKey: {
+      title: '地图不可用',
+      message:
+        '此版本未配置 Google 地图密钥。你仍可在列表中点按“在地图中打开”，用地图应用查看各站点。',
+    },
+  },
+  moveStartDate: '更改出发日期',
+  movedTo: '已改为{{dates}}',
+  edit: {
+    title: '编辑站点',
+    locked: '路线全部生成后可用',
+    up: '上移：{{name}}',
+    down: '下移：{{name}}',
+    remove: '移除：{{name}}',
+  },
+  emptyDay: '这一天没有站点',
+  removal: {
+    title: '移除此站点？',
+    message: '“{{name}}”将从路线中移除。你在那里的笔记和照片仍保留在记录中。',
+    confirm: '移除',
+  },
+  add: {
+    title: '添加站点',
+    name: '地点名称',
+    hint: '使用全名或当地名称更容易找到位置。',
+    missing: '请输入地点名称。',
+    confirm: '添加',
+  },
+  pin: {
+    find: '查找位置',
+    pinned: '已在地图上标记',
+    unknown: '已保留，但没有标记：此地没有这个名称的地点。',
+    offline: '已保留，但没有标记。查找位置需要网络连接。',
+    failed: '已保留，但没有标记。请稍后再查找位置。',
+  },
+};

@@ -1,0 +1,77 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { moveStartDate } from '../../../actions/startDate';
+import { showMenu } from '../../../components/popups/dialogs';
+import { StartDatePopup } from '../../../components/popups/StartDatePopup';
+import { IconButton } from '../../../components/ui/Button';
+import type { CalendarDate } from '../../../domain/dates';
+import type { Journey } from '../../../domain/entities';
+import { showToast } from '../../../hooks/toast';
+import { useAction } from '../../../hooks/useAction';
+import { useSetting } from '../../../hooks/useRuntime';
+import { formatTripDates } from '../../../i18n/formatDate';
+import { joinFacts } from '../../../i18n/joinFacts';
+import { SPACE } from '../../../theme/tokens';
+
+interface Props {
+  journey: Journey;
+  onEditStops: () => void;
+}
+
+export function RouteMenu({ journey, onEditStops }: Props) {
+  const { t } = useTranslation();
+  const lang = useSetting('uiLang');
+  const [isMoving, setMoving] = useState(false);
+
+  const open = useAction(() =>
+    showMenu(joinFacts(journey.city, journey.topic), [
+      {
+        icon: CalendarDays,
+        label: t('route.moveStartDate'),
+        hint: formatTripDates(journey, lang),
+        run: () => setMoving(true),
+      },
+      {
+        icon: ListOrdered,
+        label: t('route.edit.title'),
+        hint: journey.routeComplete ? undefined : t('route.edit.locked'),
+        disabled: !journey.routeComplete,
+        run: onEditStops,
+      },
+    ]),
+  );
+
+  const move = useAction(async (app, startDate: CalendarDate) => {
+    setMoving(false);
+    if (startDate === journey.startDate) return;
+    await moveStartDate(app, journey.id, startDate);
+    const dates = formatTripDates({ ...journey, startDate }, lang);
+    showToast(t('route.movedTo', { dates }));
+  });
+
+  return (
+    <>
+      <IconButton
+        icon={EllipsisVertical}
+        look="bare"
+        label={t('common.more')}
+        onPress={open}
+        style={styles.button}
+      />
+      <StartDatePopup
+        visible={isMoving}
+        trip={journey}
+        onPick={move}
+        onDismiss={() => setMoving(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginLeft: -SPACE.s, marginRight: -SPACE.m },
+});
