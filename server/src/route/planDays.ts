@@ -8,7 +8,7 @@ import {
   syllabusTask,
   type SyllabusDay,
 } from '../tasks/syllabus';
-import { dateOfDay, tripOf } from '../tasks/trip';
+import { daysOf, tripOf } from '../tasks/trip';
 import { writeParts, type Writer } from './writeParts';
 
 interface Named {
@@ -55,11 +55,9 @@ export function planDays(
   }));
 
   return writeParts(writer, {
-    parts: Array.from({ length: request.days }, (_, index) => ({
-      key: `day${index + 1}`,
-      day: index + 1,
-      date: dateOfDay(request, index),
-    })).filter(({ day }) => !planned.some(held => held.day === day)),
+    parts: daysOf(request).filter(
+      ({ day }) => !planned.some(held => held.day === day),
+    ),
 
     taskFor: daysToPlan =>
       syllabusTask({

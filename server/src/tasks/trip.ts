@@ -50,6 +50,13 @@ export function dateOfDay({ startDate }: RouteRequest, dayIndex: number) {
   return FULL_DATE.format(date);
 }
 
+export const daysOf = (request: RouteRequest) =>
+  Array.from({ length: request.days }, (_, index) => ({
+    key: `day${index + 1}`,
+    day: index + 1,
+    date: dateOfDay(request, index),
+  }));
+
 export const fewPassages = z.array(passageSchema).min(1).max(4);
 
 /** A required key for each part: in an array, models repeat and skip slots. */
