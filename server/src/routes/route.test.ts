@@ -9,6 +9,7 @@ import {
   goodReply,
   KYOTO,
   scriptedModel,
+  stopAt,
   untilAborted,
 } from '../__tests__/scriptedModel';
 import { FUZZ } from '../__tests__/fuzz';
@@ -282,6 +283,13 @@ describe('a failing model', () => {
       plannedDays: [{ day: 1 }],
       daysToPlan: [{ day: 2 }, { day: 3 }],
     });
+  });
+
+  it('is not asked again for a blank or surplus question', async () => {
+    const stop1 = { ...stopAt('A'), questions: [' ', ...'abcde'] };
+    const { generate } = setUp(call => ({ ...goodReply(call), stop1 }));
+    const stops = ofType(await generate({ days: 1 }), 'stop');
+    expect(stops.find(stop => stop.order === 0).questions).toEqual([...'abcd']);
   });
 
   it('is asked once more for a bad stop, and all the rest still arrives', async () => {

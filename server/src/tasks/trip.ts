@@ -1,5 +1,6 @@
 import {
-  passageSchema,
+  LIMITS,
+  textUpTo,
   type Bbox,
   type Language,
   type Point,
@@ -57,7 +58,14 @@ export const daysOf = (request: RouteRequest) =>
     date: dateOfDay(request, index),
   }));
 
-export const fewPassages = z.array(passageSchema).min(1).max(4);
+const MOST_PASSAGES = 4;
+
+/** A blank or surplus item is dropped, which is cheaper than asking again. */
+export const fewPassages = z
+  .array(textUpTo(LIMITS.passageCharacters))
+  .overwrite(passages => passages.filter(Boolean).slice(0, MOST_PASSAGES))
+  .min(1)
+  .max(MOST_PASSAGES);
 
 /** A required key for each part: in an array, models repeat and skip slots. */
 export const keyedSchema = (parts: { key: string }[], part: z.ZodType) =>
