@@ -4,7 +4,6 @@ await build({
   absWorkingDir: import.meta.dirname,
   entryPoints: {
     main: 'src/main.ts',
-    importPlaces: 'src/places/importCommand.ts',
     checkModel: 'src/modelCheck/command.ts',
   },
   // As deep as src/, so that ../migrations and ../assets are found from both.
