@@ -1,9 +1,6 @@
 import { LANGUAGES, type Language } from '@temavia/contract';
-import isoCountries from 'i18n-iso-countries/index.js';
-import english from 'i18n-iso-countries/langs/en.json';
+import isoCountries from 'i18n-iso-countries';
 import { cityKey } from './cityKeys';
-
-isoCountries.registerLocale(english);
 
 interface Country {
   names: Record<Language, string>;
