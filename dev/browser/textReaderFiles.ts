@@ -1,0 +1,14 @@
+import type { Language } from '@temavia/contract';
+
+export const TEXT_READER_PATH = '/text-reader';
+export const WORKER_FILE = 'worker.min.js';
+export const CORE_FILE = 'tesseract-core-simd-lstm.wasm.js';
+
+export const TESSERACT_LANGUAGES: Record<Language, string> = {
+  en: 'eng',
+  zh: 'chi_sim',
+  ja: 'jpn',
+  ko: 'kor',
+  fr: 'fra',
+  de: 'deu',
+};
