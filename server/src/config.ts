@@ -49,7 +49,7 @@ const serverSettings = z
     DAILY_TOKEN_BUDGET: wholeNumber(0).default(10_000_000),
     MODEL_SLOTS: wholeNumber(1).default(512),
     MAX_LIVE_ROUTES: wholeNumber(1).default(100),
-    MAX_LIVE_UPLOADS: wholeNumber(1).default(16),
+    MAX_LIVE_UPLOADS: wholeNumber(1).default(10),
     SHUTDOWN_GRACE_SECONDS: wholeNumber(0, 3600).default(60),
   })
   .transform(env => ({

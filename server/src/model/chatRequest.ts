@@ -2,6 +2,7 @@ import type OpenAI from 'openai';
 import { zodResponseFormat } from 'openai/helpers/zod';
 import type { ModelCall } from './model';
 import type { ModelConfig } from './modelConfig';
+import { PHOTO_URL_PREFIX } from './photoBody';
 
 type ChatRequest = OpenAI.ChatCompletionCreateParamsStreaming;
 
@@ -11,9 +12,8 @@ function userContent({
 }: ModelCall): OpenAI.ChatCompletionUserMessageParam['content'] {
   const text = JSON.stringify(input);
   if (!jpeg) return text;
-  const url = `data:image/jpeg;base64,${Buffer.from(jpeg).toString('base64')}`;
   return [
-    { type: 'image_url', image_url: { url } },
+    { type: 'image_url', image_url: { url: PHOTO_URL_PREFIX } },
     { type: 'text', text },
   ];
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { chatRequest } from './chatRequest';
 import { ModelError, type Model, type TaskName } from './model';
 import type { ModelConfig } from './modelConfig';
+import { photoBody } from './photoBody';
 
 /** Within the app's 30 seconds, so that it hears why a call failed. */
 const PATIENCE_MS = 25_000;
@@ -85,7 +86,7 @@ function createWrite(config: ModelConfig, patienceMs: number): Model['write'] {
     try {
       const chunks: AsyncIterable<Chunk> = await client.chat.completions.create(
         request,
-        { signal },
+        { signal, ...(call.jpeg && photoBody(request, call.jpeg)) },
       );
       for await (const chunk of chunks) {
         const { delta, finish_reason } = chunk.choices?.[0] ?? {};

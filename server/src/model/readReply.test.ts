@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { FUZZ } from '../__tests__/fuzz';
+import { fuzzRuns } from '../../../dev/testing/fuzzRuns';
 import { MalformedReply, ModelError } from './model';
 import { withPlainText } from './plainText';
 import { readReply } from './readReply';
@@ -50,7 +50,7 @@ describe('a reply', { timeout: 0 }, () => {
           );
         },
       ),
-      FUZZ,
+      fuzzRuns(200),
     ));
 
   it('is malformed wherever it is cut', () =>
@@ -65,7 +65,7 @@ describe('a reply', { timeout: 0 }, () => {
           ).rejects.toThrow(MalformedReply);
         },
       ),
-      FUZZ,
+      fuzzRuns(200),
     ));
 
   it('of any text gives fields or a model error', () => {
@@ -86,7 +86,7 @@ describe('a reply', { timeout: 0 }, () => {
           error => error instanceof ModelError,
         ),
       ),
-      FUZZ,
+      fuzzRuns(200),
     );
   });
 

@@ -12,7 +12,7 @@ import {
   stopAt,
   untilAborted,
 } from '../__tests__/scriptedModel';
-import { FUZZ } from '../__tests__/fuzz';
+import { fuzzRuns } from '../../../dev/testing/fuzzRuns';
 import { replyWithError } from '../http/errors';
 import { createModelGateway } from '../model/gateway';
 import { ModelError } from '../model/model';
@@ -409,7 +409,7 @@ describe('a failing model', () => {
             expectWholeRoute([...first, ...rest], 3);
           },
         ),
-        FUZZ,
+        fuzzRuns(200),
       );
     },
   );
