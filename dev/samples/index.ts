@@ -1,2 +1,4 @@
 export * from './entities';
+export * from './largeLibrary';
+export * from './sampleLibrary';
 export * from './storeSamples';
