@@ -13,7 +13,9 @@ export interface CoverDot {
 
 /** From the city's position, so that it is the same in every language. */
 export function citySeed({ lat, lon }: { lat: number; lon: number }): number {
-  return Math.abs(Math.round(lat * 10) * 7919 + Math.round(lon * 10) * 104_729);
+  const cell =
+    Math.round((lat + 90) * 10) * 3601 + Math.round((lon + 180) * 10);
+  return (cell * 46_061) % 65_521;
 }
 
 function stretch(values: number[]): (value: number) => number {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { CoverDot } from '../../domain/cover';
 import { coverColor, PALETTES } from '../../theme/tokens';
@@ -11,11 +11,11 @@ interface Props {
 }
 
 const INK = PALETTES.light.onCover;
-const MARGIN = 7;
+const DOT_RADIUS = 4.5;
+const MARGIN = 6;
 
-/** A route as joined dots, for a `CoverGround` with the same seed. */
+/** A route as joined dots, for a `CoverGround` with the same seed. It shrinks to fit its parent. */
 export function CoverLine({ dots, seed, width, height }: Props) {
-  const radius = dots.length > 12 ? 3 : 4.5;
   const placed = dots.map(dot => ({
     ...dot,
     x: MARGIN + dot.x * (width - 2 * MARGIN),
@@ -26,16 +26,17 @@ export function CoverLine({ dots, seed, width, height }: Props) {
     placed
       .filter(dot => dot.filled === filled)
       .map(({ x, y }) => {
-        const halfTurn = `a${radius} ${radius} 0 1 0`;
-        return `M${x - radius} ${y}${halfTurn} ${2 * radius} 0${halfTurn} ${-2 * radius} 0z`;
+        const halfTurn = `a${DOT_RADIUS} ${DOT_RADIUS} 0 1 0`;
+        return `M${x - DOT_RADIUS} ${y}${halfTurn} ${2 * DOT_RADIUS} 0${halfTurn} ${-2 * DOT_RADIUS} 0z`;
       })
       .join('');
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={[styles.frame, { width, height }]}>
       <Svg
-        width={width}
-        height={height}
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${width} ${height}`}
         stroke={INK}
         strokeWidth={2}
         strokeLinejoin="round"
@@ -51,3 +52,5 @@ export function CoverLine({ dots, seed, width, height }: Props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { maxWidth: '100%' } });

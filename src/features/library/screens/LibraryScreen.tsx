@@ -1,29 +1,28 @@
-import { useTranslation } from 'react-i18next';
-import { ScreenFrame } from '../../../components/frame/ScreenFrame';
-import { StatePanel } from '../../../components/frame/StatePanel';
-import { TitleBar } from '../../../components/frame/TitleBar';
-import { Button } from '../../../components/ui/Button';
-import { useJourneyHeadlines } from '../../../hooks/useFiling';
 import type { TabScreenProps } from '../../../navigation/types';
+import { useCardActions } from '../useCardActions';
+import { useLibrary } from '../useLibrary';
+import { useSelection } from '../useSelection';
+import { LibraryView } from './LibraryScreen.view';
 
 export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
-  const { t } = useTranslation();
+  const { read, readMore } = useLibrary();
+  const selection = useSelection();
+  const cardActions = useCardActions(selection.toggle);
+
+  function planJourney() {
+    selection.stop();
+    navigation.navigate('NewJourney');
+  }
+
   return (
-    <ScreenFrame header={<TitleBar isTab title={t('common.tabs.Library')} />}>
-      {useJourneyHeadlines().data?.map(({ id, city }) => (
-        <Button
-          key={id}
-          look="tinted"
-          label={city}
-          onPress={() => navigation.navigate('Route', { journeyId: id })}
-        />
-      ))}
-      <StatePanel title={t('common.tabs.Library')}>
-        <Button
-          label={t('newJourney.title')}
-          onPress={() => navigation.navigate('NewJourney')}
-        />
-      </StatePanel>
-    </ScreenFrame>
+    <LibraryView
+      read={read}
+      selection={selection}
+      cardActions={cardActions}
+      onEndReached={readMore}
+      onNewJourney={planJourney}
+      onSearch={() => navigation.navigate('Search')}
+      onCompare={journeyIds => navigation.navigate('Compare', { journeyIds })}
+    />
   );
 }

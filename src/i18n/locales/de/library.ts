@@ -1,1 +1,49 @@
-export const library = {};
+export const library = {
+  empty: {
+    title: 'Noch keine Reisen',
+    message:
+      'Nenne eine Stadt und etwas, das du verstehen willst. Temavia plant die Route.',
+  },
+  search: 'Suchen',
+  year: '{{year}}',
+  dayOf: 'Tag {{number}} von {{days}}',
+  startsTomorrow: 'Morgen',
+  startsIn_one: 'In {{count, number}} Tag',
+  startsIn_other: 'In {{count, number}} Tagen',
+  nextStop: 'Nächste Station',
+  dayDone: 'Du warst heute an allen Stationen',
+  resume: 'Fortsetzen',
+  unfinished: 'Die Route ist unvollständig',
+  select: {
+    start: 'Reisen auswählen',
+    this: 'Mit einer anderen vergleichen',
+    title: 'Wähle zwei',
+    none: 'Wähle zwei Reisen aus.',
+    one: '{{city}} und eine weitere',
+    needsAnother: 'Zum Vergleichen fehlt eine zweite Reise.',
+  },
+  markCompleted: 'Als abgeschlossen markieren',
+  reopen: 'Wieder öffnen',
+  holds: {
+    notes_one: '{{count, number}} Notiz',
+    notes_other: '{{count, number}} Notizen',
+    translations_one: '{{count, number}} Übersetzung',
+    translations_other: '{{count, number}} Übersetzungen',
+    phrases_one: '{{count, number}} Satz',
+    phrases_other: '{{count, number}} Sätze',
+    photos_one: '{{count, number}} Fotofrage',
+    photos_other: '{{count, number}} Fotofragen',
+  },
+  remove: {
+    title: 'Diese Reise löschen?',
+    goes: 'Endgültig gelöscht wird:',
+    route: 'die Route samt Besuchen',
+    notes_one: '{{count, number}} Reflexion oder Notiz',
+    notes_other: '{{count, number}} Reflexionen und Notizen',
+    report: 'der Bericht',
+    moves_one: '{{count, number}} Übersetzung wandert nach „Nicht zugeordnet“.',
+    moves_other:
+      '{{count, number}} Übersetzungen wandern nach „Nicht zugeordnet“.',
+    done: 'Reise gelöscht',
+  },
+};

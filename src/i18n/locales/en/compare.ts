@@ -1,1 +1,17 @@
-export const compare = {} as const;
+export const compare = {
+  title: 'Compare',
+  topic: 'Topic',
+  objectives: 'Objectives',
+  discoveries: 'Discoveries',
+  openQuestions: 'Open questions',
+  record: 'Record',
+  allDays: 'Show all {{days}} days',
+  fewerDays: 'Show less',
+  nothing: 'None',
+  emptyRecord: 'Nothing recorded yet',
+  noReport: 'This journey has no report yet.',
+  withReport: 'These come with the report.',
+  writing: 'Writing the report…',
+  openReport: 'Open report',
+  openRecord: 'Open record',
+} as const;

@@ -1,1 +1,40 @@
-export const library = {};
+export const library = {
+  empty: {
+    title: 'まだ旅がありません',
+    message: '都市と知りたいテーマを選ぶと、Temaviaがルートを組み立てます。',
+  },
+  search: '検索',
+  year: '{{year}}年',
+  dayOf: '{{days}}日間の{{number}}日目',
+  startsTomorrow: '明日から',
+  startsIn_other: 'あと{{count, number}}日',
+  nextStop: '次のスポット',
+  dayDone: '今日のスポットはすべて回りました',
+  resume: '生成を再開',
+  unfinished: 'ルートは作成途中です',
+  select: {
+    start: '旅を選択',
+    this: 'ほかの旅と比較',
+    title: '2つ選択',
+    none: '並べて見る旅を2つ選んでください。',
+    one: '{{city}}と、あと1つ',
+    needsAnother: '比較するには旅がもう1つ必要です。',
+  },
+  markCompleted: '完了にする',
+  reopen: '再開する',
+  holds: {
+    notes_other: 'メモ{{count, number}}件',
+    translations_other: '翻訳{{count, number}}件',
+    phrases_other: 'フレーズ{{count, number}}件',
+    photos_other: '写真の質問{{count, number}}件',
+  },
+  remove: {
+    title: 'この旅を削除しますか？',
+    goes: '次の内容は完全に削除されます。',
+    route: 'ルートと訪問履歴',
+    notes_other: '振り返りとメモ{{count, number}}件',
+    report: 'レポート',
+    moves_other: '翻訳{{count, number}}件は「未分類」に移動します。',
+    done: '旅を削除しました',
+  },
+};

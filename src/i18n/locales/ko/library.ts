@@ -1,1 +1,40 @@
-export const library = {};
+export const library = {
+  empty: {
+    title: '아직 여정이 없습니다',
+    message: '도시와 알고 싶은 주제를 정하면 Temavia가 경로를 짜 드립니다.',
+  },
+  search: '검색',
+  year: '{{year}}년',
+  dayOf: '{{days}}일 중 {{number}}일차',
+  startsTomorrow: '내일 시작',
+  startsIn_other: '{{count, number}}일 후',
+  nextStop: '다음 방문지',
+  dayDone: '오늘의 방문지를 모두 둘러봤습니다',
+  resume: '이어서 생성',
+  unfinished: '경로가 아직 미완성입니다',
+  select: {
+    start: '여정 선택',
+    this: '다른 여정과 비교',
+    title: '두 개 선택',
+    none: '나란히 볼 여정을 두 개 골라 주세요.',
+    one: '{{city}}, 그리고 하나 더',
+    needsAnother: '비교하려면 여정이 하나 더 필요합니다.',
+  },
+  markCompleted: '완료로 표시',
+  reopen: '다시 열기',
+  holds: {
+    notes_other: '메모 {{count, number}}개',
+    translations_other: '번역 {{count, number}}개',
+    phrases_other: '표현 {{count, number}}개',
+    photos_other: '사진 질문 {{count, number}}개',
+  },
+  remove: {
+    title: '이 여정을 삭제할까요?',
+    goes: '다음 항목이 영구히 삭제됩니다.',
+    route: '경로와 방문 내역',
+    notes_other: '성찰과 메모 {{count, number}}개',
+    report: '보고서',
+    moves_other: '번역 {{count, number}}개는 ‘미분류’로 옮겨집니다.',
+    done: '여정을 삭제했습니다',
+  },
+};

@@ -1,1 +1,40 @@
-export const library = {};
+export const library = {
+  empty: {
+    title: '还没有旅程',
+    message: '选一座城市，再写下你想弄懂的主题，Temavia 会为你规划路线。',
+  },
+  search: '搜索',
+  year: '{{year}}年',
+  dayOf: '第{{number}}天，共{{days}}天',
+  startsTomorrow: '明天出发',
+  startsIn_other: '{{count, number}}天后出发',
+  nextStop: '下一站',
+  dayDone: '今天的站点都已走完',
+  resume: '继续生成',
+  unfinished: '路线尚未生成完',
+  select: {
+    start: '选择旅程',
+    this: '与其他旅程对比',
+    title: '选择两段',
+    none: '选择两段旅程，并排查看。',
+    one: '已选{{city}}，再选一段',
+    needsAnother: '再有一段旅程就可以对比了。',
+  },
+  markCompleted: '标记为已完成',
+  reopen: '重新开启',
+  holds: {
+    notes_other: '{{count, number}}条笔记',
+    translations_other: '{{count, number}}条翻译',
+    phrases_other: '{{count, number}}条常用语',
+    photos_other: '{{count, number}}条照片提问',
+  },
+  remove: {
+    title: '删除这段旅程？',
+    goes: '以下内容将被永久删除：',
+    route: '路线及到访记录',
+    notes_other: '{{count, number}}条反思和笔记',
+    report: '报告',
+    moves_other: '{{count, number}}条翻译将移至“未归档”。',
+    done: '旅程已删除',
+  },
+};
