@@ -6,6 +6,7 @@ import {
 } from '../storage/recordItems';
 import { photoQuestionTable } from '../storage/tables';
 import { removeUnusedPhotos } from './photoFiles';
+import { keptPhotoJobKey } from './photoQuestions';
 import type { Runtime } from './runtime';
 
 /** A photo's files go only with its last question. */
@@ -16,7 +17,10 @@ export async function deleteRecordItems(
   const photos = await Promise.all(
     items
       .filter(item => item.kind === 'photo')
-      .map(({ id }) => photoQuestionTable.find(app.db, id)),
+      .map(async ({ id }) => {
+        await app.jobs.cancel(keptPhotoJobKey(id));
+        return photoQuestionTable.find(app.db, id);
+      }),
   );
   await app.db.write(items.map(recordItemRemoval));
   await removeUnusedPhotos(

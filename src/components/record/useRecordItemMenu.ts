@@ -7,7 +7,8 @@ import { isMovable, recordItemType } from '../../domain/recordItemType';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
-import { journeyTable, photoQuestionTable } from '../../storage/tables';
+import { readQuestionsAbout } from '../../storage/photoQuestions';
+import { journeyTable } from '../../storage/tables';
 import { confirm, showMenu, type MenuItem } from '../popups/dialogs';
 import { usePickers } from '../popups/usePickers';
 
@@ -37,11 +38,7 @@ export function useRecordItemMenu(): (items: RecordItem[]) => Promise<void> {
       return first.kind === 'reflection'
         ? t('record.deleting.text')
         : t('record.deleting.translations', { count });
-    const questions = await photoQuestionTable.select(
-      app.db,
-      'WHERE imagePath = ?',
-      [first.imagePath],
-    );
+    const questions = await readQuestionsAbout(app.db, first.imagePath);
     return questions.length > count
       ? t('record.deleting.questionOnly')
       : t('record.deleting.photo', { count });

@@ -10,7 +10,6 @@ export const record = {
     photos: 'Fotos',
     phrases: 'Sätze',
   },
-  showAll: 'Alles anzeigen',
   empty: {
     all: {
       title: 'Noch keine Einträge',
@@ -85,5 +84,10 @@ export const record = {
       'Das Foto und die {{count, number}} Fragen dazu werden endgültig von diesem Gerät gelöscht.',
     questionOnly:
       'Diese Frage und ihre Antwort werden endgültig gelöscht. Das Foto bleibt bei den übrigen Fragen.',
+  },
+  writeNote: 'Notiz schreiben',
+  open: {
+    Translate: 'Etwas übersetzen',
+    Camera: 'Kamera öffnen',
   },
 };

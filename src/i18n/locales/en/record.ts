@@ -10,7 +10,6 @@ export const record = {
     photos: 'Photos',
     phrases: 'Phrases',
   },
-  showAll: 'Show everything',
   empty: {
     all: {
       title: 'Nothing recorded yet',
@@ -84,5 +83,10 @@ export const record = {
       'The photo and its {{count, number}} questions will be deleted from this phone for good.',
     questionOnly:
       'This question and its answer will be deleted for good. The photo stays with its other questions.',
+  },
+  writeNote: 'Write a note',
+  open: {
+    Translate: 'Open Translate',
+    Camera: 'Open Camera',
   },
 } as const;

@@ -10,7 +10,6 @@ export const record = {
     photos: 'Photos',
     phrases: 'Phrases',
   },
-  showAll: 'Tout afficher',
   empty: {
     all: {
       title: 'Le carnet est encore vide',
@@ -90,5 +89,10 @@ export const record = {
       'La photo et ses {{count, number}} questions seront définitivement supprimées de ce téléphone.',
     questionOnly:
       'Cette question et sa réponse seront définitivement supprimées. La photo reste avec ses autres questions.',
+  },
+  writeNote: 'Écrire une note',
+  open: {
+    Translate: 'Ouvrir Traduire',
+    Camera: 'Ouvrir la caméra',
   },
 };

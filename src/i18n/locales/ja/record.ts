@@ -10,7 +10,6 @@ export const record = {
     photos: '写真',
     phrases: 'フレーズ',
   },
-  showAll: 'すべて表示',
   empty: {
     all: {
       title: 'まだ記録がありません',
@@ -75,5 +74,10 @@ export const record = {
       '写真と質問{{count, number}}件がこの端末から完全に削除されます。',
     questionOnly:
       'この質問と回答が完全に削除されます。写真はほかの質問とともに残ります。',
+  },
+  writeNote: 'メモを書く',
+  open: {
+    Translate: '翻訳を開く',
+    Camera: 'カメラを開く',
   },
 };

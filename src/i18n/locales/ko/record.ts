@@ -10,7 +10,6 @@ export const record = {
     photos: '사진',
     phrases: '표현',
   },
-  showAll: '전체 보기',
   empty: {
     all: {
       title: '아직 기록이 없습니다',
@@ -76,5 +75,10 @@ export const record = {
       '사진과 질문 {{count, number}}개가 이 휴대폰에서 영구적으로 삭제됩니다.',
     questionOnly:
       '이 질문과 답변이 영구적으로 삭제됩니다. 사진은 다른 질문과 함께 남습니다.',
+  },
+  writeNote: '메모 쓰기',
+  open: {
+    Translate: '번역 열기',
+    Camera: '카메라 열기',
   },
 };

@@ -10,7 +10,6 @@ export const record = {
     photos: '照片',
     phrases: '常用语',
   },
-  showAll: '显示全部',
   empty: {
     all: {
       title: '还没有记录',
@@ -73,5 +72,10 @@ export const record = {
       '{{count, number}}条翻译将从这部手机上永久删除，即使已加星标。',
     photo_other: '照片及其{{count, number}}条提问将从这部手机上永久删除。',
     questionOnly: '这条提问及其回答将被永久删除。照片会随其他提问保留。',
+  },
+  writeNote: '写笔记',
+  open: {
+    Translate: '打开翻译',
+    Camera: '打开相机',
   },
 };
