@@ -1,5 +1,5 @@
 import type { SpeechOutput } from '../../src/device/speechOutput';
 
-export function createFakeSpeechOutput() {
-  return {} satisfies SpeechOutput;
+export function createFakeSpeechOutput(): SpeechOutput {
+  return { speak: async () => 'ended', async stop() {} };
 }

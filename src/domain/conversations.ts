@@ -1,3 +1,4 @@
+import type { Language } from '@temavia/contract';
 import type { Translation } from './entities';
 
 export const CONVERSATION_GAP_MS = 5 * 60_000;
@@ -29,4 +30,12 @@ export function groupConversations<T extends Turn>(turns: T[]): [T, ...T[]][] {
     else conversations.push([turn]);
   }
   return conversations;
+}
+
+/** The learner speaks their own language, or else the one that opened the conversation. */
+export function learnerLanguage(
+  opening: Pick<Turn, 'sourceLang' | 'targetLang'>,
+  nativeLang: Language,
+): Language {
+  return opening.targetLang === nativeLang ? nativeLang : opening.sourceLang;
 }

@@ -1,0 +1,119 @@
+import { useRef, useState, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
+import { AppText } from '../../../components/ui/AppText';
+import {
+  groupConversations,
+  learnerLanguage,
+} from '../../../domain/conversations';
+import type { Translation } from '../../../domain/entities';
+import { useSetting } from '../../../hooks/useRuntime';
+import { formatDate } from '../../../i18n/formatDate';
+import { joinFacts } from '../../../i18n/joinFacts';
+import { SPACE } from '../../../theme/tokens';
+import { Bubble } from './Bubble';
+import type { TurnDetailsProps } from './TurnDetails';
+
+interface Props extends Pick<TurnDetailsProps, 'onMore'> {
+  /** Oldest first. */
+  turns: Translation[];
+  /** The turn that is brought into view, and open until another is tapped. */
+  featuredId: string | undefined;
+  before?: ReactNode;
+  after?: ReactNode;
+  /** Comes last, and is brought into view whenever it appears or changes. */
+  status?: ReactNode;
+}
+
+/** Leaves the end of the turn before in sight. */
+const CONTEXT_ABOVE = 36;
+
+export function Thread({
+  turns,
+  featuredId,
+  before,
+  after,
+  status,
+  onMore,
+}: Props) {
+  const uiLang = useSetting('uiLang');
+  const nativeLang = useSetting('nativeLang');
+  const scroller = useRef<ScrollView>(null);
+  const revealed = useRef({ id: '', statusHeight: 0 });
+  const [openId, setOpenId] = useState(featuredId);
+  const [lastFeaturedId, setLastFeaturedId] = useState(featuredId);
+  if (featuredId !== lastFeaturedId) {
+    setLastFeaturedId(featuredId);
+    setOpenId(featuredId);
+  }
+
+  // Each happens once: opening another turn moves these too, and must not scroll.
+  function revealTurn(id: string, { y }: LayoutRectangle) {
+    if (id !== featuredId || id === revealed.current.id) return;
+    revealed.current.id = id;
+    scroller.current?.scrollTo({
+      y: Math.max(0, y - CONTEXT_ABOVE),
+      animated: false,
+    });
+  }
+  function revealStatus({ height }: LayoutRectangle) {
+    if (height > 0 && height !== revealed.current.statusHeight)
+      scroller.current?.scrollToEnd({ animated: false });
+    revealed.current.statusHeight = height;
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {before}
+      {groupConversations(turns).flatMap(conversation => {
+        const [opening] = conversation;
+        const learnerLang = learnerLanguage(opening, nativeLang);
+        return conversation.map(turn => (
+          <View
+            key={turn.id}
+            onLayout={event => revealTurn(turn.id, event.nativeEvent.layout)}
+          >
+            {turn === opening && (
+              <AppText variant="label" weight="semibold" style={styles.time}>
+                {joinFacts(
+                  formatDate(turn.localTime, 'weekdayShort', uiLang),
+                  formatDate(turn.localTime, 'time', uiLang),
+                )}
+              </AppText>
+            )}
+            <Bubble
+              turn={turn}
+              side={turn.sourceLang === learnerLang ? 'learner' : 'other'}
+              isOpen={turn.id === openId}
+              onOpen={setOpenId}
+              onMore={onMore}
+            />
+          </View>
+        ));
+      })}
+      {after}
+      <View onLayout={event => revealStatus(event.nativeEvent.layout)}>
+        {status}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: 10,
+    paddingHorizontal: SPACE.l,
+    paddingBottom: SPACE.m,
+  },
+  time: { paddingVertical: SPACE.s, textAlign: 'center' },
+});

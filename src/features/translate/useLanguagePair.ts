@@ -1,0 +1,18 @@
+import type { LanguagePair } from '@temavia/contract';
+import { changeSettings } from '../../actions/settings';
+import { startingPair } from '../../domain/languagePair';
+import { localLanguage } from '../../domain/languages';
+import { useAction } from '../../hooks/useAction';
+import { useSetting } from '../../hooks/useRuntime';
+import type { JourneyHeadline } from '../../storage/journeys';
+
+/** The pair follows the journey until the learner changes it. */
+export function useLanguagePair(journey: JourneyHeadline | null) {
+  const remembered = useSetting('translatePair');
+  const nativeLang = useSetting('nativeLang');
+  const setPair = useAction((app, translatePair: LanguagePair) =>
+    changeSettings(app, { translatePair }),
+  );
+  const localLang = journey && localLanguage(journey.countryCode);
+  return [remembered ?? startingPair(nativeLang, localLang), setPair] as const;
+}
