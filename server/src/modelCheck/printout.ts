@@ -29,12 +29,15 @@ function costOf(outcomes: Outcome[]) {
 function figuresOf(routes: RouteFigures[], hasPlaces: boolean) {
   const stops = sum(routes, 'stops');
   const confirmed = sum(routes, 'confirmed');
+  const mapped = routes.filter(({ km }) => km > 0);
   return [
     seconds(sum(routes, 'firstStopMs') / routes.length),
     stops,
     hasPlaces ? `${Math.round((100 * confirmed) / stops)}%` : '-',
     sum(routes, 'repeats'),
-    confirmed > 1 ? (sum(routes, 'km') / sum(routes, 'days')).toFixed(1) : '-',
+    mapped.length > 0
+      ? (sum(mapped, 'km') / sum(mapped, 'days')).toFixed(1)
+      : '-',
   ];
 }
 
