@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig, Plugin, ProxyOptions } from 'vite';
+import { serveTextReader } from './serveTextReader';
 
 const fromHere = (path: string) =>
   fileURLToPath(new URL(path, import.meta.url));
@@ -79,7 +80,7 @@ export function createViteConfig({
     cacheDir: fromHere('../.output/vite'),
     envDir: false,
     logLevel: 'warn',
-    plugins: [{ ...worklets, enforce: 'pre' }, react()],
+    plugins: [{ ...worklets, enforce: 'pre' }, react(), serveTextReader],
     define: { __DEV__: String(!outDir), global: 'globalThis' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
