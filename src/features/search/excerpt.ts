@@ -6,7 +6,8 @@ export interface Piece {
 }
 
 /** A character with the accents, voicing marks or Hangul parts that fold together with it. */
-const LETTER = /[\s\S][\u0300-\u036f\u1160-\u11ff\u3099\u309a\uff9e\uff9f]*/gu;
+const LETTER =
+  /[\s\S][\u0300-\u036f\u3099-\u309a\u1160-\u11ff\uff9e-\uff9f]*/gu;
 
 /** In the width of a Latin letter. A match further in than `uncut` gets `lead` before it. */
 const WIDTH = { uncut: 44, lead: 26 };

@@ -60,15 +60,11 @@ export function tellingPassages(
   const [title, ...others] = searchedPassages(item, journey);
   const inView = wordsIn(`${title?.text}\n${journey?.city ?? ''}`, words);
   const unseen = words.filter(word => !inView.includes(word));
-  const worth = (word: string) => (inView.includes(word) ? 1 : words.length);
 
   let best: { passage: Passage; score: number } | undefined;
   for (const passage of others) {
     if (passage.text === '' || passage.text === title?.text) continue;
-    const score = wordsIn(passage.text, words).reduce(
-      (sum, word) => sum + worth(word),
-      0,
-    );
+    const score = wordsIn(passage.text, unseen).length;
     if (!best || score > best.score) best = { passage, score };
   }
 

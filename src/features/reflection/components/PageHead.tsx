@@ -4,6 +4,8 @@ import { ScrollView } from 'react-native';
 import type { DraftState } from '../../../actions/reflectionDraft';
 import { AppText } from '../../../components/ui/AppText';
 import { FailureNotice, Notice } from '../../../components/ui/Notice';
+import { useSetting, useToday } from '../../../hooks/useRuntime';
+import { formatDate } from '../../../i18n/formatDate';
 import type { ReflectionPage } from '../../../storage/reflections';
 import { themedStyles } from '../../../theme/themedStyles';
 import { SPACE } from '../../../theme/tokens';
@@ -21,11 +23,12 @@ interface Props {
 export function PageHead({ page, draft: { text, failure }, onRetry }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { subject, journey, stop } = page;
+  const uiLang = useSetting('uiLang');
+  const today = useToday();
+  const { subject, stored, journey, stop } = page;
   const limit = LIMITS.reflectionCharacters;
   const isOverLimit = countCharacters(text) > limit;
-  const heading = stop?.title || subject.prompt || subject.placeName;
-  if (!heading && !failure && !isOverLimit) return null;
+  const about = stop?.title || subject.prompt || subject.placeName;
 
   return (
     <ScrollView
@@ -39,16 +42,14 @@ export function PageHead({ page, draft: { text, failure }, onRetry }: Props) {
     >
       {failure && <FailureNotice failure={failure} onRetry={onRetry} />}
       {isOverLimit && <Notice title={t('reflection.overLimit', { limit })} />}
-      {heading !== '' && (
-        <AppText
-          role="heading"
-          variant={stop ? 'title' : 'heading'}
-          lang={journey?.nativeLang}
-          maxFontSizeMultiplier={1.3}
-        >
-          {heading}
-        </AppText>
-      )}
+      <AppText
+        role="heading"
+        variant={stop ? 'title' : 'heading'}
+        lang={about ? journey?.nativeLang : uiLang}
+        maxFontSizeMultiplier={1.3}
+      >
+        {about || formatDate(stored?.localTime ?? today, 'weekdayLong', uiLang)}
+      </AppText>
       {stop && <StopBrief stop={stop} lang={journey?.nativeLang} />}
     </ScrollView>
   );

@@ -57,11 +57,7 @@ function NoResults({
       message={t('search.none.message')}
     >
       {scope === 'record' && (
-        <Button
-          look="tinted"
-          label={t('search.widen')}
-          onPress={() => onScope('library')}
-        />
+        <Button label={t('search.widen')} onPress={() => onScope('library')} />
       )}
     </StatePanel>
   );
