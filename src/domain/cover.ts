@@ -1,4 +1,5 @@
 import { isPinned, toRadians, type MaybePoint } from '@temavia/contract';
+import { centreOf, joinNeighbours, sketch } from './sketch';
 
 export interface CoverStop extends MaybePoint {
   visited: boolean;
@@ -15,13 +16,8 @@ export interface CoverDot {
 export function citySeed({ lat, lon }: { lat: number; lon: number }): number {
   const cell =
     Math.round((lat + 90) * 10) * 3601 + Math.round((lon + 180) * 10);
+  // Scatters the map's cells, so that neighbouring cities look unalike.
   return (cell * 46_061) % 65_521;
-}
-
-function stretch(values: number[]): (value: number) => number {
-  const low = Math.min(...values);
-  const span = Math.max(...values) - low;
-  return value => (span === 0 ? 0.5 : (value - low) / span);
 }
 
 const DECORATIVE_DOTS = 5;
@@ -34,6 +30,9 @@ function decorativeDots(seed: number, visitedShare: number): CoverDot[] {
   }));
 }
 
+const MOST_DOTS = 7;
+
+/** On a long route, neighbouring stops share a dot, which fills once any is visited. */
 export function coverDots(stops: CoverStop[], seed: number): CoverDot[] {
   const pins = stops.filter(isPinned);
   const [first, second] = pins;
@@ -43,14 +42,16 @@ export function coverDots(stops: CoverStop[], seed: number): CoverDot[] {
       stops.filter(stop => stop.visited).length / (stops.length || 1),
     );
   }
-  // The sine keeps a route across the antimeridian in one piece.
-  const easting = (lon: number) => Math.sin(toRadians(lon - first.lon));
-  const toX = stretch(pins.map(pin => easting(pin.lon)));
-  const toY = stretch(pins.map(pin => -pin.lat));
-  return pins.map(pin => ({
-    x: toX(easting(pin.lon)),
-    y: toY(-pin.lat),
-    filled: pin.visited,
+  const walk = pins.map(({ lat, lon, visited }) => ({
+    // The sine keeps a route across the antimeridian in one piece.
+    x: Math.sin(toRadians(lon - first.lon)) * Math.cos(toRadians(first.lat)),
+    y: toRadians(first.lat - lat),
+    visited,
+  }));
+  const runs = joinNeighbours(walk, MOST_DOTS);
+  return sketch(runs.map(centreOf)).map((spot, index) => ({
+    ...spot,
+    filled: runs[index]?.some(stop => stop.visited) ?? false,
   }));
 }
 
