@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Languages from 'lucide-react-native/icons/languages';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Star from 'lucide-react-native/icons/star';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Glyph } from '../../../components/ui/Glyph';
+import type { Side } from '../sides';
+import { CellLink } from './CellLink';
+import { Passage } from './Passages';
+
+const KINDS = [
+  ['notes', PenLine],
+  ['translations', Languages],
+  ['phrases', Star],
+  ['photos', Camera],
+] as const;
+
+export function RecordTally({ side }: { side: Side }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { journey, record } = side;
+  return (
+    <>
+      {record.total === 0 ? (
+        <Passage color="muted">{t('compare.emptyRecord')}</Passage>
+      ) : (
+        KINDS.map(([kind, icon]) => (
+          <View key={kind} style={styles.kind}>
+            <Glyph icon={icon} size={14} color="muted" />
+            <Passage
+              variant="caption"
+              color={record[kind] > 0 ? 'text' : 'muted'}
+              style={styles.count}
+            >
+              {t(`library.holds.${kind}`, { count: record[kind] })}
+            </Passage>
+          </View>
+        ))
+      )}
+      <CellLink
+        side={side}
+        label={t('compare.openRecord')}
+        onPress={() => navigation.navigate('Record', { journeyId: journey.id })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  kind: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  count: { flex: 1 },
+});
