@@ -91,8 +91,7 @@ export const route = {
   pin: {
     find: 'Pin suchen',
     pinned: 'Auf der Karte markiert',
-    unknown:
-      'Ohne Pin gespeichert: Hier wurde kein Ort mit diesem Namen gefunden.',
+    unknown: 'Ohne Pin gespeichert: Der Name wurde nicht gefunden.',
     offline: 'Ohne Pin gespeichert. Die Suche braucht eine Verbindung.',
     failed: 'Ohne Pin gespeichert. Versuch die Suche später noch einmal.',
   },

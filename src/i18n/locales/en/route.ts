@@ -89,7 +89,7 @@ export const route = {
   pin: {
     find: 'Find its pin',
     pinned: 'Pinned on the map',
-    unknown: 'Kept without a pin: no place here has this name.',
+    unknown: 'Kept without a pin: this name was not found.',
     offline: 'Kept without a pin. Finding one needs a connection.',
     failed: 'Kept without a pin. Try finding one later.',
   },

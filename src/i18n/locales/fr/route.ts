@@ -95,7 +95,7 @@ export const route = {
   pin: {
     find: 'Chercher son repère',
     pinned: 'Repère placé sur la carte',
-    unknown: 'Étape gardée sans repère : aucun lieu d’ici ne porte ce nom.',
+    unknown: 'Étape gardée sans repère : ce nom est introuvable.',
     offline: 'Étape gardée sans repère. Le chercher demande une connexion.',
     failed: 'Étape gardée sans repère. Réessayez plus tard.',
   },

@@ -5,6 +5,7 @@ import type { OutlineDay } from '../../../../domain/routeOutline';
 import type { OnRowHeight, RowName } from '../../useDayScroll';
 import { DayHeading } from './DayHeading';
 import { DayPrompts } from './DayPrompts';
+import { AwaitedStop } from './PlannedCard';
 import { SlotRow } from './SlotRow';
 
 export interface DaySectionProps {
@@ -24,7 +25,7 @@ export const DaySection = memo(function DaySection({
   unfoldedStopId,
   onRowHeight,
 }: DaySectionProps) {
-  const awaited = isGenerating && slots.find(slot => !slot.stop);
+  const awaited = isGenerating ? slots.find(slot => !slot.stop) : undefined;
   const row = (name: RowName, content: ReactNode) => (
     <View
       key={name}
@@ -37,7 +38,7 @@ export const DaySection = memo(function DaySection({
   );
 
   return (
-    <>
+    <AwaitedStop value={awaited?.number}>
       {row(
         'heading',
         <DayHeading
@@ -54,7 +55,6 @@ export const DaySection = memo(function DaySection({
           <SlotRow
             slot={slot}
             isFirst={position === 0}
-            isAwaited={slot === awaited}
             startsUnfolded={
               slot.stop !== null && slot.stop.id === unfoldedStopId
             }
@@ -71,6 +71,6 @@ export const DaySection = memo(function DaySection({
           />
         ),
       )}
-    </>
+    </AwaitedStop>
   );
 });

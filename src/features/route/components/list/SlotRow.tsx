@@ -1,14 +1,11 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Block } from '../../../../components/ui/Block';
 import { Disc } from '../../../../components/ui/Disc';
-import { GhostLines } from '../../../../components/ui/GhostLines';
 import type { Slot } from '../../../../domain/routeOutline';
 import { slotState } from '../../slotState';
-import { PlaceNames } from '../PlaceNames';
 import { Remark } from '../Remark';
-import { Awaiting } from './Awaiting';
+import { PlannedCard } from './PlannedCard';
 import { RailRow } from './RailRow';
 import { StopCard } from './StopCard';
 import { WhenArrived } from './WhenArrived';
@@ -16,17 +13,14 @@ import { WhenArrived } from './WhenArrived';
 interface Props {
   slot: Slot;
   isFirst: boolean;
-  isAwaited: boolean;
   startsUnfolded: boolean;
 }
 
 export const SlotRow = memo(function SlotRow({
   slot,
   isFirst,
-  isAwaited,
   startsUnfolded,
 }: Props) {
-  const { t } = useTranslation();
   const { number, place, stop, note, kmFromPrevious } = slot;
   return (
     <RailRow
@@ -34,15 +28,7 @@ export const SlotRow = memo(function SlotRow({
       approach={kmFromPrevious !== null && <Distance km={kmFromPrevious} />}
       isFirst={isFirst}
     >
-      <WhenArrived
-        meanwhile={
-          <Block>
-            <PlaceNames place={place} stop={null} />
-            <GhostLines />
-            {isAwaited && <Awaiting label={t('route.stream.writingStop')} />}
-          </Block>
-        }
-      >
+      <WhenArrived meanwhile={<PlannedCard number={number} place={place} />}>
         {stop && (
           <StopCard
             key={stop.id}
