@@ -6,12 +6,12 @@ import { TitleBar } from '../../../components/frame/TitleBar';
 import { SavingToChip } from '../../../components/journey/SavingToChip';
 import { TabStrip } from '../../../components/ui/TabStrip';
 import { useFiling } from '../../../hooks/useFiling';
+import { useLanguagePair } from '../../../hooks/useLanguagePair';
 import { Composer } from '../components/Composer';
 import { LanguageBar } from '../components/LanguageBar';
 import { LiveConversation } from '../components/LiveConversation';
 import { Phrases } from '../components/Phrases';
 import { useComposer } from '../useComposer';
-import { useLanguagePair } from '../useLanguagePair';
 
 type SubTab = 'translate' | 'phrases';
 

@@ -1,10 +1,10 @@
 import type { LanguagePair } from '@temavia/contract';
-import { changeSettings } from '../../actions/settings';
-import { startingPair } from '../../domain/languagePair';
-import { localLanguage } from '../../domain/languages';
-import { useAction } from '../../hooks/useAction';
-import { useSetting } from '../../hooks/useRuntime';
-import type { JourneyHeadline } from '../../storage/journeys';
+import { changeSettings } from '../actions/settings';
+import { startingPair } from '../domain/languagePair';
+import { localLanguage } from '../domain/languages';
+import { useAction } from './useAction';
+import { useSetting } from './useRuntime';
+import type { JourneyHeadline } from '../storage/journeys';
 
 /** The pair follows the journey until the learner changes it. */
 export function useLanguagePair(journey: JourneyHeadline | null) {
