@@ -16,5 +16,7 @@ await build({
   // The contract is TypeScript source, so it alone is compiled in.
   packages: 'external',
   alias: { '@temavia/contract': '../contract/src/index.ts' },
+  // Otherwise the contract is compiled with the app's settings.
+  tsconfig: 'tsconfig.json',
   logLevel: 'warning',
 });

@@ -52,3 +52,6 @@ export class MalformedReply extends ModelError {
     super('unavailable');
   }
 }
+
+export const isRefusal = (error: unknown) =>
+  error instanceof ModelError && error.code === 'refused';

@@ -1,7 +1,7 @@
 import type { Language } from '@temavia/contract';
 import OpenAI, { APIConnectionTimeoutError, APIError, toFile } from 'openai';
-import { z } from 'zod';
 import { chatRequest } from './chatRequest';
+import { readChatStream } from './chatStream';
 import { ModelError, type Model, type TaskName } from './model';
 import type { ModelConfig } from './modelConfig';
 import { photoBody } from './photoBody';
@@ -19,25 +19,6 @@ const TIMEOUT_STATUSES = [408, 504];
 const SPEECH_PROMPTS: Partial<Record<Language, string>> = {
   zh: '请用简体中文记录这段话。',
 };
-
-/** Compatible servers leave out much that OpenAI's own types promise. */
-interface Chunk {
-  choices?: {
-    finish_reason?: string | null;
-    delta?: Partial<
-      Record<
-        'content' | 'refusal' | 'reasoning' | 'reasoning_content',
-        string | null
-      >
-    >;
-  }[];
-  usage?: unknown;
-}
-
-const usageSchema = z.object({
-  prompt_tokens: z.int().positive(),
-  completion_tokens: z.int().nonnegative(),
-});
 
 function createClient(endpoint: { baseUrl: string; apiKey?: string }) {
   // Whatever is left out here, the library reads from OPENAI_* variables.
@@ -84,32 +65,19 @@ function createWrite(config: ModelConfig, patienceMs: number): Model['write'] {
     );
 
     try {
-      const chunks: AsyncIterable<Chunk> = await client.chat.completions.create(
-        request,
-        { signal, ...(call.jpeg && photoBody(request, call.jpeg)) },
-      );
-      for await (const chunk of chunks) {
-        const { delta, finish_reason } = chunk.choices?.[0] ?? {};
-        if (delta?.refusal || finish_reason?.startsWith('content_filter')) {
-          throw new ModelError('refused');
-        }
-        const usage = chunk.usage ? usageSchema.safeParse(chunk.usage) : null;
-        if (usage?.success) {
-          call.onUsage?.({
-            inputTokens: usage.data.prompt_tokens,
-            outputTokens: usage.data.completion_tokens,
-          });
-        }
-        const signOfLife =
-          delta?.content || delta?.reasoning || delta?.reasoning_content;
-        if (signOfLife?.trim()) {
+      const response = await client.chat.completions
+        .create(request, {
+          signal,
+          ...(call.jpeg && photoBody(request, call.jpeg)),
+        })
+        .asResponse();
+      for await (const added of readChatStream(response, call.onUsage)) {
+        if (added.text.trim() || added.reasoning.trim()) {
           clearTimeout(timer);
           timer = setTimeout(giveUp, patienceMs);
         }
-        if (delta?.content) yield delta.content;
+        if (added.text) yield added.text;
       }
-      // The library ends an aborted stream as if it were whole.
-      signal.throwIfAborted();
     } catch (error) {
       signal.throwIfAborted();
       throw asModelError(error);

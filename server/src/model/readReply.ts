@@ -1,5 +1,5 @@
 import { JSONParser } from '@streamparser/json';
-import { MalformedReply, ModelError } from './model';
+import { isRefusal, MalformedReply, ModelError } from './model';
 import { withPlainText } from './plainText';
 
 export type FieldListener = (key: string, value: unknown) => void;
@@ -54,8 +54,7 @@ export async function readReply(
       else if ((trailing += chunk.length) > TRAILING_CHARACTERS) break;
     }
   } catch (error) {
-    const refused = error instanceof ModelError && error.code === 'refused';
-    if (refused || !closed) throw error;
+    if (isRefusal(error) || !closed) throw error;
   }
   if (!closed) throw new MalformedReply();
 }

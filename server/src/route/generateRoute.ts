@@ -7,7 +7,7 @@ import type {
   RouteRequest,
   StopEvent,
 } from '@temavia/contract';
-import { ModelError } from '../model/model';
+import { isRefusal } from '../model/model';
 import type { Gazetteer } from '../places/gazetteer';
 import type { SyllabusDay } from '../tasks/syllabus';
 import { planDays } from './planDays';
@@ -57,9 +57,7 @@ export async function generateRoute(
     jobs.push(
       job.catch(error => {
         failures.push(error);
-        if (error instanceof ModelError && error.code === 'refused') {
-          refusal.abort(error);
-        }
+        if (isRefusal(error)) refusal.abort(error);
       }),
     );
   }
