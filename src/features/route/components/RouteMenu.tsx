@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { moveStartDate } from '../../../actions/startDate';
+import { useJourneyMenu } from '../../../components/journey/useJourneyMenu';
 import { showMenu } from '../../../components/popups/dialogs';
 import { StartDatePopup } from '../../../components/popups/StartDatePopup';
 import { IconButton } from '../../../components/ui/Button';
@@ -25,6 +26,7 @@ interface Props {
 export function RouteMenu({ journey, onEditStops }: Props) {
   const { t } = useTranslation();
   const lang = useSetting('uiLang');
+  const { menuItems } = useJourneyMenu();
   const [isMoving, setMoving] = useState(false);
 
   const open = useAction(() =>
@@ -42,6 +44,7 @@ export function RouteMenu({ journey, onEditStops }: Props) {
         disabled: !journey.routeComplete,
         run: onEditStops,
       },
+      ...menuItems(journey),
     ]),
   );
 
