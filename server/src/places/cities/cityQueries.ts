@@ -1,5 +1,5 @@
 import type { Language } from '@temavia/contract';
-import type pg from 'pg';
+import { KEY_IS_LISTED, opaque, preparedQuery } from '../preparedQuery';
 import type { NamesByLanguage } from './scriptNames';
 
 /** Names with a language tag, the preferred first. */
@@ -45,7 +45,9 @@ const describeHits = (hits: string) => `
     SELECT * FROM regions WHERE code = city.country_code || '.' || city.region_code
     ORDER BY source_id DESC LIMIT 1) region ON true`;
 
-const LONGER_KEY = 'key > $1 AND key < $1 || chr(1114111)';
+const PREFIX = opaque('$1::text');
+const LAST_CHARACTER = 'chr(1114111)';
+const LONGER_KEY = `key > ${PREFIX} AND key < ${PREFIX} || ${LAST_CHARACTER}`;
 
 /** Largest first, as the partial indexes have them. Reading stops at the limit. */
 const SIZE_BANDS = [
@@ -61,49 +63,27 @@ const COMPLETIONS = SIZE_BANDS.map(
     ORDER BY weight DESC, length(key) LIMIT 12)`,
 ).join(' UNION ALL ');
 
-const STARTING_WITH = describeHits(`
-  (SELECT * FROM city_keys WHERE key IN ($1, $2) ORDER BY weight DESC LIMIT 12)
-  UNION ALL (${COMPLETIONS} LIMIT 12)`);
+/** The leading cities whose name is either key, or starts with the first. */
+export const citiesStartingWith = preparedQuery<
+  CityHit,
+  [key: string, wholeKey: string]
+>(
+  'cities-starting-with',
+  describeHits(`
+    (SELECT * FROM city_keys WHERE key IN (${PREFIX}, ${opaque('$2::text')})
+      ORDER BY weight DESC LIMIT 12)
+    UNION ALL (${COMPLETIONS} LIMIT 12)`),
+);
 
-const NAMED = describeHits(`
-  SELECT * FROM city_keys WHERE key = ANY($1) ORDER BY weight DESC LIMIT 300`);
+export const citiesNamed = preparedQuery<CityHit, [keys: string[]]>(
+  'cities-named',
+  describeHits(`
+    SELECT * FROM city_keys WHERE ${KEY_IS_LISTED} ORDER BY weight DESC LIMIT 300`),
+);
 
-const LARGE_CITY_KEYS = SIZE_BANDS.slice(0, 2)
-  .map(band => `SELECT key FROM city_keys WHERE ${LONGER_KEY} AND ${band}`)
-  .join(' UNION ALL ');
-
-/** The leading cities whose name is `key` or `wholeKey`, or starts with `key`. */
-export async function citiesStartingWith(
-  pool: pg.Pool,
-  key: string,
-  wholeKey: string,
-): Promise<CityHit[]> {
-  const { rows } = await pool.query<CityHit>({
-    name: 'cities-starting-with',
-    text: STARTING_WITH,
-    values: [key, wholeKey],
-  });
-  return rows;
-}
-
-export async function citiesNamed(
-  pool: pg.Pool,
-  keys: string[],
-): Promise<CityHit[]> {
-  if (keys.length === 0) return [];
-  const { rows } = await pool.query<CityHit>({
-    name: 'cities-named',
-    text: NAMED,
-    values: [keys],
-  });
-  return rows;
-}
-
-export async function largeCityKeys(pool: pg.Pool, prefix: string) {
-  const { rows } = await pool.query<{ key: string }>({
-    name: 'large-city-keys',
-    text: LARGE_CITY_KEYS,
-    values: [prefix],
-  });
-  return rows.map(({ key }) => key);
-}
+export const largeCityKeys = preparedQuery<{ key: string }, [prefix: string]>(
+  'large-city-keys',
+  SIZE_BANDS.slice(0, 2)
+    .map(band => `SELECT key FROM city_keys WHERE ${LONGER_KEY} AND ${band}`)
+    .join(' UNION ALL '),
+);

@@ -43,10 +43,8 @@ async function byName(pool: pg.Pool, query: string): Promise<Candidate[]> {
 
 async function byQualifiedName(pool: pg.Pool, query: string) {
   const splits = splitQuery(query);
-  const hits = await citiesNamed(
-    pool,
-    splits.map(({ key }) => key),
-  );
+  const keys = splits.map(({ key }) => key);
+  const hits = keys.length > 0 ? await citiesNamed(pool, keys) : [];
   const readings = splits.flatMap(({ key, qualifier, isMarked }) =>
     hits
       .filter(hit => hit.key === key)

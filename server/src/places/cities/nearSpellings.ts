@@ -39,6 +39,8 @@ export async function nearSpellings(
   const alike = await largeCityKeys(pool, key.slice(0, TRUSTED_LETTERS));
   return citiesNamed(
     pool,
-    alike.filter(other => distance(key, other) <= 0.28 * key.length),
+    alike
+      .map(row => row.key)
+      .filter(other => distance(key, other) <= 0.28 * key.length),
   );
 }

@@ -34,7 +34,7 @@ function readerFor(opening: string) {
   throw new ImportError(
     opening.trim() === ''
       ? 'the file is empty'
-      : 'this is not a GeoNames dump, a GeoJSON sequence, or a table whose header has name, lat and lon',
+      : 'this is not a GeoNames dump, the output of osmium export -f geojsonseq, or a table whose header has name, lat and lon',
   );
 }
 

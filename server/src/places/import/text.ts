@@ -40,6 +40,7 @@ export async function* readLines(
   let text: string | null = '';
   let afterReturn = false;
   for await (const chunk of chunks) {
+    if (chunk === '') continue;
     const fresh = afterReturn ? chunk.replace(/^\n/, '') : chunk;
     afterReturn = chunk.endsWith('\r');
     for (const [index, piece] of fresh.split(LINE_BREAK).entries()) {

@@ -68,13 +68,17 @@ function clearLeader(
     : undefined;
 }
 
+const countNames = (evidence: Evidence[]) =>
+  new Set(evidence.map(({ nameIndex }) => nameIndex)).size;
+
 /** Nothing where distant namesakes have no clear leader: a wrong pin is worse than none. */
 export function choosePlace(evidence: Evidence[]): PlaceHit | undefined {
   const least = evidence.reduce(
     (low, { departure }) => Math.min(low, departure),
     Infinity,
   );
-  const groups = groupNearby(evidence.filter(item => item.departure === least));
+  const closest = evidence.filter(({ departure }) => departure === least);
+  const groups = groupNearby(closest);
   // Looser readings may break a tie, but never bring in another place.
   const widerSupport = ([first]: Evidence[]) =>
     supportFor(
@@ -82,5 +86,8 @@ export function choosePlace(evidence: Evidence[]): PlaceHit | undefined {
     );
   const leader =
     clearLeader(groups, supportFor) ?? clearLeader(groups, widerSupport);
-  return leader && bestRow(leader);
+  // Fame settles namesakes, but not which of two different names was meant.
+  return leader && 2 * countNames(leader) > countNames(closest)
+    ? bestRow(leader)
+    : undefined;
 }

@@ -7,11 +7,12 @@ import { placesNamed, type PlaceHit } from './placeQueries';
 import { asGiven, type Reading } from './reading';
 import { readingsOf } from './readings';
 import { surroundingsOf } from './surroundings';
-import { termsOf, textOf, type Term } from './terms';
+import { hasRole, termsOf, textOf, type Term } from './terms';
 
 const PLACE_HALF_SIDE_KM = 0.25;
+
 /** More words make a sentence, whose readings would run into thousands. */
-const MAX_WORDS_TO_REWORD = 20;
+const isShort = (name: string) => termsOf(name).length <= 20;
 
 const letters = (words: Term[]) => textOf(words).replaceAll(' ', '');
 
@@ -49,29 +50,34 @@ async function gatherEvidence(
   });
 }
 
-export async function findPlace(
-  pool: pg.Pool,
-  givenNames: string[],
-  bbox: Bbox,
-): Promise<PlaceMatch | null> {
-  const names = [...new Set(givenNames)];
-  let evidence = await gatherEvidence(
-    pool,
-    bbox,
-    names.map(name => [asGiven(name)]),
-  );
-  if (evidence.length === 0) {
-    const short = names.filter(
-      name => termsOf(name).length <= MAX_WORDS_TO_REWORD,
-    );
-    const around = await surroundingsOf(pool, bbox, short);
-    evidence = await gatherEvidence(
+async function evidenceFor(pool: pg.Pool, names: string[], bbox: Bbox) {
+  // Most stops are found as given. A name without a type may be the city's own,
+  // which only the surroundings can tell.
+  const given = names.map(asGiven);
+  if (given.every(({ words }) => hasRole(words, 'type'))) {
+    const evidence = await gatherEvidence(
       pool,
       bbox,
-      short.map(name => readingsOf(name, around)),
+      given.map(reading => [reading]),
     );
+    if (evidence.length > 0) return evidence;
   }
-  const place = choosePlace(evidence);
+  const around = await surroundingsOf(pool, bbox, names.filter(isShort));
+  return gatherEvidence(
+    pool,
+    bbox,
+    names.map(name =>
+      isShort(name) ? readingsOf(name, around) : [asGiven(name)],
+    ),
+  );
+}
+
+export async function findPlace(
+  pool: pg.Pool,
+  names: string[],
+  bbox: Bbox,
+): Promise<PlaceMatch | null> {
+  const place = choosePlace(await evidenceFor(pool, [...new Set(names)], bbox));
   if (!place) return null;
   const { name, lat, lon } = place;
   return { name, lat, lon, bbox: boxAround(place, PLACE_HALF_SIDE_KM) };

@@ -17,10 +17,13 @@ const isTown = ({ names }: Locality) => names.length > 0;
 
 /** People are loose about the district of a place whose name is all its own. */
 export function reach(near: Locality[], words: Term[], around: Surroundings) {
-  const mentionsTown = around.mentionedIn(words).some(isTown);
-  return isCommonplace(words) || mentionsTown
-    ? near
-    : near.map(locality => ({ ...locality, radiusKm: 2 * locality.radiusKm }));
+  if (isCommonplace(words)) return near;
+  // Without its district, "Théâtre Paris-Villette" is another theatre.
+  const districtSlack = around.mentionedIn(words).some(isTown) ? 1 : 2;
+  return near.map(locality => ({
+    ...locality,
+    radiusKm: locality.radiusKm * (isTown(locality) ? 3 : districtSlack),
+  }));
 }
 
 /** "Sensō-ji Asakusa" is a Sensō-ji that lies in Asakusa. */

@@ -1,6 +1,7 @@
 import type { Bbox, Point } from '@temavia/contract';
 import type pg from 'pg';
 import type { NamesByLanguage } from '../cities/scriptNames';
+import { KEY_IS_LISTED, opaque, preparedQuery } from '../preparedQuery';
 
 export interface PlaceHit extends Point {
   key: string;
@@ -22,12 +23,16 @@ export interface TownHit extends Point {
   countryCode: string;
 }
 
-const IN_BOX = `lat BETWEEN $3 AND $5 AND lon BETWEEN $2 AND $4`;
+const [WEST, SOUTH, EAST, NORTH] = [2, 3, 4, 5].map(n =>
+  opaque(`$${n}::float8`),
+);
+const IN_BOX = `lat BETWEEN ${SOUTH} AND ${NORTH} AND lon BETWEEN ${WEST} AND ${EAST}`;
+const OFF_CENTRE = `abs(2 * lat - ${SOUTH} - ${NORTH}) + abs(2 * lon - ${WEST} - ${EAST}) > 0.002`;
 
 const PLACES = `
   SELECT key, name, coalesce(alias, name) AS spelling, lat, lon, rank,
     source_id AS "sourceId"
-  FROM place_keys WHERE key = ANY($1) AND ${IN_BOX}
+  FROM place_keys WHERE ${KEY_IS_LISTED} AND ${IN_BOX}
   ORDER BY rank DESC, lat, lon LIMIT 500`;
 
 const TOWNS = `
@@ -37,12 +42,11 @@ const TOWNS = `
       ORDER BY preference DESC LIMIT 12) AS translations
   FROM (
     (SELECT NULL AS key, * FROM cities WHERE ${IN_BOX}
-      ORDER BY abs(lat - ($3 + $5) / 2) + abs(lon - ($2 + $4) / 2) > 0.001, prominence DESC
-      LIMIT 1)
+      ORDER BY ${OFF_CENTRE}, prominence DESC LIMIT 1)
     UNION ALL
     SELECT key, city.* FROM city_keys CROSS JOIN LATERAL (
       SELECT * FROM cities WHERE geoname_id = city_keys.geoname_id LIMIT 1) city
-    WHERE key = ANY($1) AND ${IN_BOX}
+    WHERE ${KEY_IS_LISTED} AND ${IN_BOX}
   ) town`;
 
 /** A box across the antimeridian is searched as its two halves. */
@@ -56,13 +60,12 @@ function halves([west, south, east, north]: Bbox): Bbox[] {
 }
 
 function boxQuery<Hit extends Point>(name: string, text: string) {
+  const query = preparedQuery<Hit, [string[], ...Bbox]>(name, text);
   return async (pool: pg.Pool, keys: string[], bbox: Bbox): Promise<Hit[]> => {
-    const results = await Promise.all(
-      halves(bbox).map(half =>
-        pool.query<Hit>({ name, text, values: [[...new Set(keys)], ...half] }),
-      ),
+    const hits = await Promise.all(
+      halves(bbox).map(half => query(pool, [...new Set(keys)], ...half)),
     );
-    return results.flatMap(({ rows }) => rows);
+    return hits.flat();
   };
 }
 

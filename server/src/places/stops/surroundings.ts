@@ -60,7 +60,7 @@ const districtKeys = (words: Term[]) =>
     ? [words, [...words, ...termsOf('station')]].flatMap(keysOf)
     : [];
 
-function asLocality(town: TownHit, radiusKm: number): Locality {
+function asLocality(town: TownHit): Locality {
   const { name, translations, scriptNames, lat, lon, countryCode } = town;
   const names = [name, ...translations, ...Object.values(scriptNames)]
     .map(withoutCitySuffix)
@@ -69,6 +69,7 @@ function asLocality(town: TownHit, radiusKm: number): Locality {
         ? [form, `${form}er`]
         : form,
     );
+  const radiusKm = cityRadiusKm(town.population) / 2;
   return { lat, lon, radiusKm, names: [...new Set(names)].map(termsOf) };
 }
 
@@ -96,18 +97,14 @@ export async function surroundingsOf(
     ),
   ]);
   const own = towns.find(({ key }) => key === null);
-  const city = own && asLocality(own, Infinity);
+  const city = own && asLocality(own);
   const countryCode = own?.countryCode ?? '';
   const country = countryOf(countryCode);
 
   function localitiesOf({ asTown, asDistrict }: (typeof runs)[number]) {
     const named = towns.filter(({ key }) => key === asTown);
     if (city && named.some(({ id }) => id === own.id)) return [city];
-    if (named.length > 0) {
-      return named.map(town =>
-        asLocality(town, cityRadiusKm(town.population) / 2),
-      );
-    }
+    if (named.length > 0) return named.map(asLocality);
     if (city && asTown.length > 2 && country.keys.includes(asTown)) {
       return [{ ...city, names: Object.values(country.names).map(termsOf) }];
     }

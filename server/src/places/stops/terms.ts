@@ -44,13 +44,11 @@ function learn(lines: string, role: Term['role']) {
   }
 }
 
-const onePerLine = (words: string) => words.replaceAll(' ', '\n');
-
 learn(TYPE_WORDS, 'type');
 learn(DESCRIBING_WORDS, 'describing');
 learn(TRANSLATED_NAMES, 'proper');
-learn(onePerLine(FILLER_WORDS), 'filler');
-learn(onePerLine(SMALL_WORDS), 'small');
+learn(FILLER_WORDS, 'filler');
+learn(SMALL_WORDS.replaceAll(' ', '\n'), 'small');
 
 const HANGUL_VOWEL = '[\\u1161-\\u1175]';
 const UNSPACED_TERM = new RegExp(

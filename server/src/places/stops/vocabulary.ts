@@ -193,5 +193,10 @@ export const PARTS_OF_TOWN = [
 ];
 
 /** Said after a name without changing which place is meant. */
-export const FILLER_WORDS = `building bâtiment gebäude district quarter quartier viertel area
-neighbourhood neighborhood ruins ruines ruine remains restes vestiges site complex grounds precinct campus zone alley`;
+export const FILLER_WORDS = `
+building, bâtiment, gebäude
+district, quarter, quartier, viertel, area, zone, neighbourhood, neighborhood
+ruins, ruines, ruine, remains, restes, vestiges, site
+grounds, complex, precinct, campus
+alley
+`;

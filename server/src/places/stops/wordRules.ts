@@ -31,10 +31,11 @@ export function impliedType(words: Term[], around: Surroundings) {
   )?.[0];
 }
 
-/** "Gion District" is Gion. */
+/** "Gion District" is Gion, but "Gion Building" is not. */
 export const withoutFillers: Rule = from => {
   const words = withoutRole(from.words, 'filler');
-  return words.length < from.words.length && isDistinctive(words)
+  const isSamePlace = hasRole(words, 'type') || !says(from.words, ['building']);
+  return words.length < from.words.length && isDistinctive(words) && isSamePlace
     ? [reworded(from, words, 'trimmed')]
     : [];
 };

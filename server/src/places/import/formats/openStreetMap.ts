@@ -50,7 +50,9 @@ function namesOf(tags: Tags): string[] {
   ]
     .map(tag => tags[tag])
     .filter(value => typeof value === 'string');
-  return readOtherNames(values.flatMap(value => value.split(';')));
+  return [
+    ...new Set(readOtherNames(values.flatMap(value => value.split(';')))),
+  ];
 }
 
 function* positions(nested: unknown, depth = 0): Generator<[number, number]> {
@@ -102,6 +104,6 @@ function parseFeature(text: string): Entry | null {
 
 /** What `osmium export -f geojsonseq` writes. */
 export const openStreetMap = lineFormat(
-  /^.?\{.*"type": ?"Feature"/,
+  /^.?\{(?!.*"FeatureCollection").*"type": ?"Feature"/,
   parseFeature,
 );

@@ -1,8 +1,10 @@
 import { pipeline } from 'node:stream';
-import { parse } from 'csv-parse';
+import { CsvError, parse } from 'csv-parse';
+import { foldedWords } from '../../fold';
 import { ImportError, type Entry } from '../entries';
 import { quote, readName, readOtherNames, readPoint, RowError } from './fields';
 import { lineReader, type Format, type Reader } from './format';
+import { plainDegrees, readRank } from './typedNumbers';
 
 const HEADINGS = {
   name: ['name', 'placename'],
@@ -66,39 +68,18 @@ function checkHeader(header: Header) {
   }
 }
 
-const plainNumber = (text: string) =>
-  text.replace(/^'/, '').replace(',', '.').replace('−', '-');
-
-/** 33,86° S is -33.86. Whatever else it is stays as typed, for the message. */
-function plainDegrees(text: string, positive: string, negative: string) {
-  const [, degrees, side] =
-    /^([-+]?[\d.]+)\s?°?\s?([NSEW]?)$/.exec(plainNumber(text)) ?? [];
-  if (!degrees) return text;
-  if (side === negative) return `-${degrees}`;
-  return side === '' || side === positive ? degrees : text;
-}
-
-function readRank(text: string): number {
-  const rank = Number(plainNumber(text.replace(/[\s’]/g, '')));
-  // 1,200 is a thousand times more in one country than in the next.
-  if (!(rank >= 0 && rank <= 1e9) || /^[1-9]\d{0,2},\d{3}$/.test(text)) {
-    throw new RowError(
-      `the rank ${quote(text)} is not a plain number such as 1200 or 1.2`,
-    );
-  }
-  return Math.fround(rank);
-}
-
 function parseRow({ columns, delimiter }: Header, row: string[]): Entry | null {
   const cells = row.map(text => text.trim());
   const cell = (column: Column) => cells[columns.indexOf(column)] ?? '';
   const isRepeatedHeader = columnFor(cell('lat')) === 'lat';
-  if (isRepeatedHeader || cells.every(text => text === '')) return null;
-  // Unquoted decimal commas split 35,01 into two cells that both look like degrees.
+  const coordinates = cell('lat') + cell('lon');
+  const isBlankOrUnits = cell('name') === '' && !/\d/.test(coordinates);
+  if (isRepeatedHeader || isBlankOrUnits) return null;
+  // Unquoted decimal commas split 35,01 into two cells, and push the rest along.
+  const isWhole = (text = '') => /^-?\d+$/.test(text);
+  const first = Math.min(columns.indexOf('lat'), columns.indexOf('lon'));
   const spilled =
-    delimiter === ',' &&
-    /^-?\d+$/.test(cell('lat')) &&
-    /^\d+$/.test(cell('lon'));
+    delimiter === ',' && [0, 1, 2, 3].every(at => isWhole(cells[first + at]));
   if (spilled || cells.slice(columns.length).some(text => text !== '')) {
     throw new RowError(
       `its cells do not line up with the header. Write degrees as 35.01, and put quotes around a value that holds ${quote(delimiter)}`,
@@ -112,10 +93,8 @@ function parseRow({ columns, delimiter }: Header, row: string[]): Entry | null {
       plainDegrees(cell('lat'), 'N', 'S'),
       plainDegrees(cell('lon'), 'E', 'W'),
     ),
-    kind: readOtherNames([cell('kind')])
-      .join('')
-      .toLowerCase(),
-    rank: readRank(cell('rank')),
+    kind: foldedWords(cell('kind')).join(' '),
+    rank: readRank(cell('rank'), coordinates),
   };
 }
 
@@ -132,6 +111,7 @@ const tabReader = (header: Header) =>
 
 const csvReader = (header: Header): Reader =>
   async function* (text) {
+    let parsedLines = header.line;
     const parser = parse({
       delimiter: header.delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
@@ -141,10 +121,22 @@ const csvReader = (header: Header): Reader =>
       max_record_size: 100_000,
       relax_column_count: true,
       relax_quotes: true,
+      on_record(record, { lines }) {
+        parsedLines = lines;
+        return record;
+      },
     });
-    // A failure reaches the loop below.
-    for await (const { record, info } of pipeline(text, parser, () => {})) {
-      yield { line: info.lines, parse: () => parseRow(header, record) };
+    try {
+      // A failure reaches this loop.
+      for await (const { record, info } of pipeline(text, parser, () => {})) {
+        yield { line: info.lines, parse: () => parseRow(header, record) };
+      }
+    } catch (error) {
+      // With quotes relaxed, the parser has nothing else to fail on.
+      if (!(error instanceof CsvError)) throw error;
+      throw new ImportError(
+        `line ${parsedLines + 1} opens a quote that never closes`,
+      );
     }
   };
 
