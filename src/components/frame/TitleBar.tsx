@@ -10,7 +10,7 @@ import { Touch } from '../ui/Touch';
 
 interface Props {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** A tab's own screen has a large title and no Back. */
   isTab?: boolean;
   /** Replaces going back one screen. */
@@ -47,10 +47,12 @@ export function TitleBar({ title, subtitle, isTab, onBack, children }: Props) {
         >
           {title}
         </AppText>
-        {subtitle !== undefined && (
+        {typeof subtitle === 'string' ? (
           <AppText variant="caption" numberOfLines={2}>
             {subtitle}
           </AppText>
+        ) : (
+          subtitle
         )}
       </View>
       {children ? <View style={styles.actions}>{children}</View> : null}

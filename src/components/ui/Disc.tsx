@@ -23,6 +23,7 @@ export function Disc({ number, state = 'open' }: Props) {
         <AppText
           variant="label"
           lang="en"
+          maxFontSizeMultiplier={1.2}
           color={state === 'open' ? 'onAccent' : 'blue'}
         >
           {number}
