@@ -66,6 +66,13 @@ export const stopSchema = z.object({
 });
 export type Stop = z.infer<typeof stopSchema>;
 
+export interface JourneyPlan {
+  journey: Journey;
+  days: Day[];
+  /** By day, then in walking order. */
+  stops: Stop[];
+}
+
 /** A null `journeyId` means Unfiled. */
 const recordFields = {
   id,

@@ -1,15 +1,10 @@
 import type { Statement } from '../device/sql';
 import { nowInstant } from '../domain/dates';
-import type { Day, Journey, Stop } from '../domain/entities';
+import type { Journey, JourneyPlan } from '../domain/entities';
 import type { Database } from './database';
 import { dayTable, journeyTable, stopTable } from './tables';
 
-export interface JourneyPlan {
-  journey: Journey;
-  days: Day[];
-  /** By day, then in walking order. */
-  stops: Stop[];
-}
+export type { JourneyPlan };
 
 export async function readJourneyPlan(
   db: Database,

@@ -1,1 +1,31 @@
-export const report = {};
+export const report = {
+  title: 'Studienbericht',
+  locked: 'Bericht ab dem ersten Besuch, Eintrag oder vollen Tag.',
+  emptyRecord: 'Füge zuerst Notizen, Übersetzungen oder Fotos hinzu.',
+  explanation:
+    'Der Bericht entsteht aus deinem Journal, und jede Entdeckung führt dorthin zurück.',
+  none: 'Noch kein Bericht',
+  generate: 'Bericht erstellen',
+  regenerate: 'Neu erstellen',
+  export: 'Exportieren',
+  writing: 'Dein Bericht entsteht',
+  mayLeave: 'Du kannst diese Ansicht verlassen, es geht trotzdem weiter.',
+  ready: 'Dein Bericht ist fertig',
+  recordSafe: 'Dein Journal ist unverändert.',
+  fromItems_one: 'aus {{count, number}} Eintrag',
+  fromItems_other: 'aus {{count, number}} Einträgen',
+  fromLatest: 'aus den neuesten {{sent, number}} von {{total, number}}',
+  grown: 'Dein Journal ist seit diesem Bericht gewachsen.',
+  discoveries: 'Entdeckungen',
+  highlights: 'Höhepunkte der Tage',
+  connections: 'Zusammenhänge',
+  openQuestions: 'Offene Fragen',
+  summary: 'Zusammenfassung',
+  carryOn: 'In eine andere Stadt mitnehmen',
+  file: {
+    route: 'Route',
+    reflections: 'Reflexionen und Notizen',
+    phrases: 'Gespeicherte Sätze',
+    photos: 'Fotofragen',
+  },
+};

@@ -1,1 +1,31 @@
-export const report = {} as const;
+export const report = {
+  title: 'Study report',
+  locked: 'A visit, a note or a finished day unlocks the report.',
+  emptyRecord: 'Add notes, translations or photos first.',
+  explanation:
+    'The report is written from your own record, and each discovery leads back to it.',
+  none: 'No report yet',
+  generate: 'Generate report',
+  regenerate: 'Regenerate',
+  export: 'Export',
+  writing: 'Writing your report',
+  mayLeave: 'You can leave this screen. It will be here when you come back.',
+  ready: 'Your report is ready',
+  recordSafe: 'Your record is unchanged.',
+  fromItems_one: 'from {{count, number}} record item',
+  fromItems_other: 'from {{count, number}} record items',
+  fromLatest: 'from the latest {{sent, number}} of {{total, number}}',
+  grown: 'Your record has grown since this report was written.',
+  discoveries: 'Discoveries',
+  highlights: 'Daily highlights',
+  connections: 'Connections',
+  openQuestions: 'Open questions',
+  summary: 'Summary',
+  carryOn: 'Take these to another city',
+  file: {
+    route: 'Route',
+    reflections: 'Reflections and notes',
+    phrases: 'Saved phrases',
+    photos: 'Photo questions',
+  },
+} as const;

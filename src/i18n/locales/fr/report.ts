@@ -1,1 +1,33 @@
-export const report = {};
+export const report = {
+  title: 'Rapport d’étude',
+  locked: 'Une visite, une note ou un jour écoulé débloque le rapport.',
+  emptyRecord: 'Ajoutez d’abord des notes, des traductions ou des photos.',
+  explanation:
+    'Le rapport est rédigé à partir de votre carnet, et chaque découverte y renvoie.',
+  none: 'Pas encore de rapport',
+  generate: 'Créer le rapport',
+  regenerate: 'Régénérer',
+  export: 'Exporter',
+  writing: 'Rédaction de votre rapport',
+  mayLeave: 'Vous pouvez quitter cet écran, la rédaction continue.',
+  ready: 'Votre rapport est prêt',
+  recordSafe: 'Votre carnet est intact.',
+  fromItems_one: 'd’après {{count, number}} élément',
+  fromItems_many: 'd’après {{count, number}} éléments',
+  fromItems_other: 'd’après {{count, number}} éléments',
+  fromLatest:
+    'd’après les {{sent, number}} derniers éléments sur {{total, number}}',
+  grown: 'Votre carnet s’est enrichi depuis ce rapport.',
+  discoveries: 'Découvertes',
+  highlights: 'Temps forts',
+  connections: 'Liens',
+  openQuestions: 'Questions ouvertes',
+  summary: 'Synthèse',
+  carryOn: 'Les emporter dans une autre ville',
+  file: {
+    route: 'Itinéraire',
+    reflections: 'Réflexions et notes',
+    phrases: 'Phrases enregistrées',
+    photos: 'Questions photo',
+  },
+};

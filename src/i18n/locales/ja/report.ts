@@ -1,1 +1,30 @@
-export const report = {};
+export const report = {
+  title: '学習レポート',
+  locked: '訪問・メモ・1日の終了のいずれかでレポートを作れます。',
+  emptyRecord: '先にメモ、翻訳、写真のいずれかを追加してください。',
+  explanation:
+    'レポートはあなた自身の記録から作られ、どの発見も元の記録をたどれます。',
+  none: 'レポートはまだありません',
+  generate: 'レポートを作成',
+  regenerate: '作り直す',
+  export: '書き出す',
+  writing: 'レポートを作成しています',
+  mayLeave: 'この画面を離れても、作成は続きます。',
+  ready: 'レポートができました',
+  recordSafe: '記録はそのまま残っています。',
+  fromItems_other: '{{count, number}}件の記録から',
+  fromLatest: '{{total, number}}件中、最新の{{sent, number}}件から',
+  grown: 'このレポートの作成後に記録が増えています。',
+  discoveries: '発見',
+  highlights: '日ごとのハイライト',
+  connections: 'つながり',
+  openQuestions: '残された問い',
+  summary: 'まとめ',
+  carryOn: 'この問いを別の街へ',
+  file: {
+    route: 'ルート',
+    reflections: '振り返りとメモ',
+    phrases: '保存したフレーズ',
+    photos: '写真の質問',
+  },
+};

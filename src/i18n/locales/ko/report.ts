@@ -1,1 +1,30 @@
-export const report = {};
+export const report = {
+  title: '학습 보고서',
+  locked: '방문, 메모 또는 하루가 지나면 보고서가 열립니다.',
+  emptyRecord: '먼저 메모, 번역 또는 사진을 추가해 주세요.',
+  explanation:
+    '보고서는 직접 남긴 기록으로 작성되며, 모든 발견의 근거를 확인할 수 있습니다.',
+  none: '아직 보고서가 없습니다',
+  generate: '보고서 생성',
+  regenerate: '다시 생성',
+  export: '내보내기',
+  writing: '보고서를 작성하고 있습니다',
+  mayLeave: '이 화면을 나가도 작성은 계속됩니다.',
+  ready: '보고서가 완성되었습니다',
+  recordSafe: '기록은 그대로 남아 있습니다.',
+  fromItems_other: '기록 {{count, number}}개 기반',
+  fromLatest: '{{total, number}}개 중 최근 {{sent, number}}개 기반',
+  grown: '이 보고서를 작성한 뒤 기록이 늘었습니다.',
+  discoveries: '발견',
+  highlights: '날짜별 하이라이트',
+  connections: '연결',
+  openQuestions: '남은 질문',
+  summary: '요약',
+  carryOn: '이 질문을 다른 도시로 가져가기',
+  file: {
+    route: '경로',
+    reflections: '성찰과 메모',
+    phrases: '저장한 표현',
+    photos: '사진 질문',
+  },
+};
