@@ -1,27 +1,45 @@
 import { FOLDERS } from '../device/files';
+import { throwStorageFailure } from '../domain/failure';
 import type { Runtime } from './runtime';
 import { SETTINGS_KEY } from './settings';
 
+/** Stands from the start of an erase until nothing is left. */
 const ERASING_KEY = 'temavia.erasing';
 
-async function removeEverything({ services }: Runtime): Promise<void> {
-  await services.sql.destroy();
-  for (const folder of FOLDERS) await services.files.clear(folder);
-  await services.keyValues.removeItem(SETTINGS_KEY);
-  await services.keyValues.removeItem(ERASING_KEY);
+async function removeEverything({ services, jobs }: Runtime): Promise<void> {
+  const { sql, files, keyValues } = services;
+  const steps = [
+    () => jobs.cancelAll(),
+    // From here until it is opened again, the database refuses every write.
+    () => sql.destroy(),
+    // A write that was in flight may have gone on to start a request.
+    () => jobs.cancelAll(),
+    ...FOLDERS.map(folder => () => files.clear(folder)),
+    () => keyValues.removeItem(SETTINGS_KEY),
+  ];
+  // One thing that will not go is no reason to leave the others.
+  const errors: unknown[] = [];
+  for (const step of steps) await step().catch(error => errors.push(error));
+  if (errors.length > 0) throwStorageFailure(errors[0]);
+  await keyValues.removeItem(ERASING_KEY).catch(throwStorageFailure);
 }
 
 export async function finishInterruptedErase(app: Runtime): Promise<void> {
-  if (await app.services.keyValues.getItem(ERASING_KEY))
+  const { keyValues } = app.services;
+  if (await keyValues.getItem(ERASING_KEY).catch(throwStorageFailure))
     await removeEverything(app);
 }
 
+/**
+ * After a failure, let the learner do nothing but call it again: the next launch
+ * would finish the erase, and take along whatever they had added since.
+ */
 export async function eraseAll(app: Runtime): Promise<void> {
-  await app.services.keyValues.setItem(ERASING_KEY, 'yes');
-  await app.jobs.cancelAll();
+  // A phone too full to store the mark must still be able to erase.
+  await app.services.keyValues.setItem(ERASING_KEY, 'yes').catch(() => {});
   await removeEverything(app);
   await app.db.open();
-  app.transient.setState(app.transient.getInitialState());
-  app.settings.setState(app.settings.getInitialState());
+  app.transient.setState(app.transient.getInitialState(), true);
+  app.settings.setState(app.settings.getInitialState(), true);
   app.reads.clear();
 }

@@ -1,4 +1,7 @@
-import { LibraryDirectoryPath } from '@dr.pogodin/react-native-fs';
+import {
+  DocumentDirectoryPath,
+  LibraryDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import SQLite, {
   type Connection,
@@ -8,6 +11,11 @@ import type { ReadArgument, SqlDriver } from '../sql';
 import { removeIfPresent } from './files';
 
 const DATABASE = { name: 'temavia.db', location: 'default' } as const;
+
+const databaseFolder = () =>
+  Platform.OS === 'ios'
+    ? `${LibraryDirectoryPath}/LocalDatabase`
+    : DocumentDirectoryPath.replace(/files$/, 'databases');
 
 let connection: Connection | null = null;
 
@@ -32,6 +40,9 @@ async function read(sql: string, args: ReadArgument[]) {
   return result.rows.raw();
 }
 
+const whateverTheOutcome = (start: (settle: () => void) => void) =>
+  new Promise<void>(resolve => start(() => resolve()));
+
 export const nativeSql: SqlDriver = {
   async open() {
     connection = await new Promise((resolve, reject) =>
@@ -52,19 +63,18 @@ export const nativeSql: SqlDriver = {
     ),
 
   async destroy() {
-    if (connection)
-      await call<void>((db, resolve, reject) => db.close(resolve, reject));
+    const db = connection;
     connection = null;
-    await new Promise<void>((resolve, reject) =>
-      SQLite.deleteDatabase(DATABASE, resolve, reject),
-    );
-    if (Platform.OS === 'ios') {
-      // Android deletes these with the database; iOS leaves them.
-      for (const suffix of ['-journal', '-wal', '-shm']) {
-        await removeIfPresent(
-          `${LibraryDirectoryPath}/LocalDatabase/${DATABASE.name}${suffix}`,
-        );
-      }
+    if (db) {
+      // The library will not close during a transaction, and would run those still queued
+      // on the next database of this name. This read is the last in its queue.
+      await whateverTheOutcome(end => db.executeSql('SELECT 1', [], end, end));
+      await whateverTheOutcome(end => db.close(end, end));
     }
+    // Its answer proves nothing: both platforms fail when the file is already gone, and
+    // iOS succeeds when it could not delete, and leaves the journal. The files decide.
+    await whateverTheOutcome(end => SQLite.deleteDatabase(DATABASE, end, end));
+    for (const suffix of ['', '-journal', '-wal', '-shm'])
+      await removeIfPresent(`${databaseFolder()}/${DATABASE.name}${suffix}`);
   },
 };
