@@ -50,5 +50,6 @@ export function RecordTally({ side }: { side: Side }) {
 
 const styles = StyleSheet.create({
   kind: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  count: { flex: 1 },
+  // Reaching into the gutter keeps "5 Übersetzungen" on one line on a small phone.
+  count: { flex: 1, marginRight: -8 },
 });

@@ -57,7 +57,7 @@ export function CardFacts({
         />
       )}
       <View style={styles.schedule}>
-        <AppText variant="caption" style={styles.dates}>
+        <AppText variant="caption" style={styles.wrapping}>
           {joinFacts(
             formatTripDates(journey, uiLang),
             describeTiming(timing, journey.days, t),
@@ -74,7 +74,7 @@ export function CardFacts({
         {status === 'generating' && (
           <ActivityIndicator aria-hidden color={colors.blue} />
         )}
-        <AppText variant="caption" weight="semibold" style={styles.count}>
+        <AppText variant="caption" weight="semibold" style={styles.wrapping}>
           {t('common.stopProgress', { visited, count: stops.length })}
         </AppText>
       </View>
@@ -97,21 +97,21 @@ const useStyles = themedStyles(colors => ({
     columnGap: SPACE.s,
     rowGap: SPACE.xs,
   },
-  dates: { maxWidth: '100%' },
+  wrapping: { maxWidth: '100%' },
   progress: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.s,
     paddingRight: CLEAR_OF_MENU_BUTTON,
   },
   track: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 64,
     flexDirection: 'row',
-    minWidth: 40,
     height: 5,
     borderRadius: RADIUS.round,
     backgroundColor: colors.border,
   },
   fill: { borderRadius: RADIUS.round, backgroundColor: colors.blue },
-  count: { flexShrink: 1 },
 }));

@@ -17,7 +17,7 @@ export const library = {
   select: {
     start: 'Reisen auswählen',
     this: 'Mit einer anderen vergleichen',
-    title: 'Wähle zwei',
+    title: 'Auswahl',
     none: 'Wähle zwei Reisen aus.',
     one: '{{city}} und eine weitere',
     needsAnother: 'Zum Vergleichen fehlt eine zweite Reise.',
