@@ -1,5 +1,5 @@
 import { distanceKm, isPinned, type PlannedPlace } from '@temavia/contract';
-import type { Day, Journey, Reflection, Stop } from './entities';
+import type { Day, JourneyPlan, Reflection, Stop } from './entities';
 
 /** A numbered place on the route. It is known before its stop has been written. */
 export interface Slot {
@@ -41,7 +41,7 @@ function entriesOf(day: Day, allStops: Stop[], isWhole: boolean): Entry[] {
 
 /** Every day of the journey, with what has arrived of it and what the learner wrote there. */
 export function outlineRoute(
-  { journey, days, stops }: { journey: Journey; days: Day[]; stops: Stop[] },
+  { journey, days, stops }: JourneyPlan,
   writings: Writing[],
 ): OutlineDay[] {
   const bodyWhere = (matches: (writing: Writing) => boolean) =>

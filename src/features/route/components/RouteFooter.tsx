@@ -3,7 +3,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TextGrowthLimit } from '../../../components/ui/AppText';
+import { generateReport } from '../../../actions/report';
+import { AppText, TextGrowthLimit } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { routeTally } from '../../../domain/routeOutline';
 import { reportReadiness } from '../../../domain/status';
@@ -31,12 +32,19 @@ export function RouteFooter({ outline }: { outline: RouteOutline }) {
   );
   const isLocked = readiness === 'locked' && !hasReport;
 
-  const openReport = useAction(() => {
+  const openReport = useAction(app => {
+    if (readiness === 'ready' && !hasReport)
+      void generateReport(app, journeyId);
     navigation.navigate('Report', { journeyId });
   });
 
   return (
     <TextGrowthLimit value={TEXT_GROWTH}>
+      {isLocked && (
+        <AppText variant="caption" style={styles.hint}>
+          {t('report.locked')}
+        </AppText>
+      )}
       <View style={styles.buttons}>
         <Button
           look="tinted"

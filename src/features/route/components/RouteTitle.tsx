@@ -1,7 +1,8 @@
-import { firstCharacters } from '@temavia/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { TitleBar } from '../../../components/frame/TitleBar';
+import { AppText } from '../../../components/ui/AppText';
 import { routeTally } from '../../../domain/routeOutline';
 import { currentStatus } from '../../../domain/status';
 import { useToday } from '../../../hooks/useRuntime';
@@ -13,26 +14,43 @@ interface Props {
   children: ReactNode;
 }
 
-// A longer topic would push the progress out of the subtitle's two lines.
-const TOPIC_SHOWN = 28;
+const SEPARATOR = '\u00a0·\u00a0';
 
 export function RouteTitle({ outline: { journey, days }, children }: Props) {
   const { t } = useTranslation();
   const status = currentStatus(journey, useToday());
   const { stops, visitedStops } = routeTally(days);
-  const topic = firstCharacters(journey.topic, TOPIC_SHOWN);
+  const progress = joinFacts(
+    stops > 0 &&
+      t('common.stopProgress', { visited: visitedStops, count: stops }),
+    (stops === 0 || status === 'completed') && t(`common.status.${status}`),
+  );
+
+  // The progress wraps as a whole, and no topic is long enough to push it out.
+  const subtitle = (
+    <View style={styles.subtitle}>
+      <AppText
+        variant="caption"
+        lang={journey.nativeLang}
+        numberOfLines={1}
+        style={styles.fact}
+      >
+        {journey.topic + SEPARATOR}
+      </AppText>
+      <AppText variant="caption" style={styles.fact}>
+        {progress}
+      </AppText>
+    </View>
+  );
 
   return (
-    <TitleBar
-      title={journey.city}
-      subtitle={joinFacts(
-        topic === journey.topic ? topic : `${topic.trimEnd()}…`,
-        stops > 0 &&
-          t('common.stopProgress', { visited: visitedStops, count: stops }),
-        (stops === 0 || status === 'completed') && t(`common.status.${status}`),
-      )}
-    >
+    <TitleBar title={journey.city} subtitle={subtitle}>
       {children}
     </TitleBar>
   );
 }
+
+const styles = StyleSheet.create({
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap' },
+  fact: { maxWidth: '100%' },
+});
