@@ -57,6 +57,8 @@ export function takeSpokenTurn(app: Runtime, plan: TurnPlan, speaker: Speaker) {
     signal.addEventListener('abort', speaker.finished.open);
     const access = await obtainPermission(permissions, 'microphone');
     if (access === 'askable' || access === 'blocked') return { kind: 'denied' };
+    // Either answer will do: without it, the speech is recorded.
+    await obtainPermission(permissions, 'speechRecognition');
     await speechOutput.stop();
     throwIfStopped(signal);
     if (speaker.finished.isOpen()) return { kind: 'tooShort' };

@@ -20,6 +20,6 @@ export interface Listening {
 }
 
 export interface SpeechInput {
-  /** Resolves once the microphone is open. The caller has asked for its permission. */
+  /** Resolves once the microphone is open. The caller has asked for the permissions. */
   listen(request: ListenRequest): Promise<Listening>;
 }

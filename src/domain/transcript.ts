@@ -12,14 +12,12 @@ export function createTranscript(lang: Language) {
   let current = '';
   let grewAt = 0;
 
-  return {
-    revise(guess: string) {
-      const startsOver =
-        Date.now() - grewAt >= PAUSE_MS && guess.length <= current.length / 2;
-      if (startsOver) settled.push(current);
-      if (startsOver || guess.length > current.length) grewAt = Date.now();
-      current = guess;
-    },
-    text: () => [...settled, current].join(separator).trim(),
+  return (guess: string): string => {
+    const startsOver =
+      Date.now() - grewAt >= PAUSE_MS && guess.length <= current.length / 2;
+    if (startsOver) settled.push(current);
+    if (startsOver || guess.length > current.length) grewAt = Date.now();
+    current = guess;
+    return [...settled, current].join(separator);
   };
 }

@@ -8,7 +8,6 @@ import { Failure } from '../../domain/failure';
 import { LANGUAGE_TAGS } from '../../domain/languages';
 import { createLatch } from '../../domain/latch';
 import { createTranscript } from '../../domain/transcript';
-import { obtainPermission } from '../obtainPermission';
 import type { Listening, ListenRequest } from '../speechInput';
 import { nativePermissions } from './permissions';
 
@@ -27,8 +26,9 @@ let lastSessionGone: Promise<unknown> = Promise.resolve();
 /** The library takes its handlers at the first `start` after a `destroy`. */
 function watchSession({ lang, onWords }: ListenRequest) {
   const isIos = Platform.OS === 'ios';
+  const withEarlierSpeech = createTranscript(lang);
   const session = {
-    transcript: createTranscript(lang),
+    text: '',
     started: createLatch(),
     ended: createLatch(),
     microphoneOpen: true,
@@ -38,8 +38,8 @@ function watchSession({ lang, onWords }: ListenRequest) {
   function hear({ value }: SpeechResultsEvent) {
     // Android's last result may be empty after good partial ones.
     if (!value?.[0]) return;
-    session.transcript.revise(value[0]);
-    onWords(session.transcript.text());
+    session.text = isIos ? withEarlierSpeech(value[0]) : value[0];
+    onWords(session.text);
   }
 
   function fail({ error }: SpeechErrorEvent = {}) {
@@ -80,7 +80,7 @@ export async function recogniseOnDevice(
   const { lang, onEnded } = request;
   await lastSessionGone;
   if (unreliableLanguages.has(lang)) return null;
-  const access = await obtainPermission(nativePermissions, 'speechRecognition');
+  const access = await nativePermissions.check('speechRecognition');
   if (access !== 'granted') return null;
 
   const { session, fail } = watchSession(request);
@@ -105,7 +105,7 @@ export async function recogniseOnDevice(
       await session.ended.wait(LONGEST_WAIT_MS);
       await release();
 
-      const text = session.transcript.text();
+      const text = session.text.trim();
       if (text || !session.failed) return { kind: 'words', text };
       unreliableLanguages.add(lang);
       throw new Failure('unexpected');

@@ -8,7 +8,9 @@ import {
 } from '../../actions/translation';
 import type { Translation } from '../../domain/entities';
 import { newId } from '../../domain/ids';
+import { useLanguagePair } from '../../hooks/useLanguagePair';
 import { useJob, useRuntime } from '../../hooks/useRuntime';
+import type { JourneyHeadline } from '../../storage/journeys';
 import { useMicrophone, type Recording } from './useMicrophone';
 
 interface Draft {
@@ -26,10 +28,14 @@ const NO_DRAFT: Draft = { text: '', input: 'text' };
 const HANDOVER_MS = 300;
 
 /** The turn in the making: typed or spoken, then on its way, and kept if it fails. */
-export function useComposer(pair: LanguagePair, journeyId: string | null) {
+export function useComposer(journey: JourneyHeadline | null) {
   const app = useRuntime();
   const job = useJob(TRANSLATION_JOB);
   const microphone = useMicrophone();
+  const [chosenPair, choosePair] = useLanguagePair(journey);
+  // A reply turns the languages round for one turn only.
+  const [replyPair, setReplyPair] = useState<LanguagePair | null>(null);
+  const pair = replyPair ?? chosenPair;
   const [draft, setDraft] = useState(NO_DRAFT);
   const [hint, setHint] = useState<Hint | null>(null);
   const [pending, setPending] = useState<PendingTurn | null>(null);
@@ -44,7 +50,7 @@ export function useComposer(pair: LanguagePair, journeyId: string | null) {
     if (app.jobs.statuses.getState()[TRANSLATION_JOB]?.running) return null;
     Keyboard.dismiss();
     clearNotices();
-    return { id: newId(), pair: turnPair, journeyId };
+    return { id: newId(), pair: turnPair, journeyId: journey?.id ?? null };
   }
 
   async function send(plan: TurnPlan, sent: Draft) {
@@ -63,8 +69,9 @@ export function useComposer(pair: LanguagePair, journeyId: string | null) {
 
   function endTurn({ id }: TurnPlan, saved: boolean) {
     const clear = () => setPending(turn => (turn?.id === id ? null : turn));
-    if (saved) setTimeout(clear, HANDOVER_MS);
-    else clear();
+    if (!saved) return clear();
+    setReplyPair(null);
+    setTimeout(clear, HANDOVER_MS);
   }
 
   async function speak(gesture: Recording['gesture'], spokenPair = pair) {
@@ -83,6 +90,7 @@ export function useComposer(pair: LanguagePair, journeyId: string | null) {
   }
 
   return {
+    pair,
     text: draft.text,
     hint,
     pending,
@@ -90,6 +98,14 @@ export function useComposer(pair: LanguagePair, journeyId: string | null) {
     failure: job.failure,
     microphone,
     speak,
+    reply(turnedPair: LanguagePair) {
+      setReplyPair(turnedPair);
+      return speak('tap', turnedPair);
+    },
+    setPair(picked: LanguagePair) {
+      setReplyPair(null);
+      return choosePair(picked);
+    },
     type(text: string) {
       clearNotices();
       setDraft({ text, input: 'text' });

@@ -38,14 +38,15 @@ export function useMicrophone() {
     else if (state === 'inactive') cancelIfListening();
   });
 
+  const update = (changes: Partial<Recording>) =>
+    setRecording(current => current && { ...current, ...changes });
+
   async function record(
     plan: TurnPlan,
     gesture: Recording['gesture'],
     onSpoken: () => void,
   ) {
     const finished = (utterance.current = createLatch());
-    const update = (changes: Partial<Recording>) =>
-      setRecording(current => current && { ...current, ...changes });
 
     setRecording({
       lang: plan.pair.source,
@@ -67,5 +68,11 @@ export function useMicrophone() {
     return outcome;
   }
 
-  return { recording, record, cancel, finish: () => utterance.current?.open() };
+  return {
+    recording,
+    record,
+    cancel,
+    finish: () => utterance.current?.open(),
+    goHandsFree: () => update({ gesture: 'tap' }),
+  };
 }

@@ -1,4 +1,4 @@
-import { countCharacters, LIMITS, type Language } from '@temavia/contract';
+import { countCharacters, LIMITS } from '@temavia/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,17 +12,15 @@ import { RecordingPanel } from './RecordingPanel';
 import { RoundButton } from './RoundButton';
 
 const LIMIT = LIMITS.translationCharacters;
+const PARAGRAPH_CHARACTERS = 70;
+const TALLEST_ENTRY = 100;
 
-export function Composer({
-  composer,
-  lang,
-}: {
-  composer: ComposerState;
-  lang: Language;
-}) {
+export function Composer({ composer }: { composer: ComposerState }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { text, microphone } = composer;
+  const lang = composer.pair.source;
+  const length = countCharacters(text);
 
   return (
     <View style={styles.row}>
@@ -41,7 +39,7 @@ export function Composer({
             placeholder={t('translate.speaker.type', { lng: lang })}
             value={text}
             onChangeText={composer.type}
-            style={styles.entry}
+            style={[styles.entry, length > PARAGRAPH_CHARACTERS && styles.tall]}
           />
           <CharacterCount text={text} limit={LIMIT} style={styles.count} />
         </View>
@@ -52,7 +50,7 @@ export function Composer({
         <RoundButton
           icon={ArrowUp}
           caption={t('translate.translate')}
-          disabled={composer.busy || countCharacters(text) > LIMIT}
+          disabled={composer.busy || length > LIMIT}
           onPress={composer.submit}
         />
       )}
@@ -65,9 +63,10 @@ const useStyles = themedStyles(colors => ({
   well: { flex: 1, borderRadius: RADIUS.tile, backgroundColor: colors.well },
   entry: {
     minHeight: 54,
-    maxHeight: 120,
+    maxHeight: TALLEST_ENTRY,
     paddingHorizontal: SPACE.m,
     paddingTop: 10,
   },
+  tall: { height: TALLEST_ENTRY },
   count: { paddingHorizontal: SPACE.m, paddingBottom: 6, textAlign: 'right' },
 }));

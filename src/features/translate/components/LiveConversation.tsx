@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LanguagePair } from '@temavia/contract';
 import { useTranslation } from 'react-i18next';
 import { ReadFallback } from '../../../components/frame/ReadFallback';
 import { StatePanel } from '../../../components/frame/StatePanel';
@@ -21,13 +20,12 @@ import { Thread } from './Thread';
 interface Props {
   journey: JourneyHeadline | null;
   composer: ComposerState;
-  onReply: (pair: LanguagePair) => unknown;
 }
 
 const TURNS_SHOWN = 20;
 
 /** The latest turns that were saved where the next one will be. */
-export function LiveConversation({ journey, composer, onReply }: Props) {
+export function LiveConversation({ journey, composer }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
@@ -71,7 +69,10 @@ export function LiveConversation({ journey, composer, onReply }: Props) {
     if (text || composer.microphone.recording || !online) return null;
     const { targetLang: source, sourceLang: target } = latest;
     return (
-      <ReplyButton lang={source} onPress={() => onReply({ source, target })} />
+      <ReplyButton
+        lang={source}
+        onPress={() => composer.reply({ source, target })}
+      />
     );
   }
 

@@ -67,7 +67,6 @@ export function Phrases({ onTranslate }: { onTranslate: () => void }) {
               message={t('translate.phrases.hint')}
             >
               <Button
-                look="tinted"
                 label={t(
                   `translate.phrases.${isFiltered ? 'showAll' : 'start'}`,
                 )}

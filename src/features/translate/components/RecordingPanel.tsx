@@ -15,7 +15,6 @@ import type { Recording } from '../useMicrophone';
 const LIMIT_MS = LIMITS.recordingSeconds * 1000;
 const TICK_MS = 250;
 const LATEST_CHARACTERS = 40;
-const MAX_GROWTH = 1.3;
 
 const clock = (ms: number) => moment.utc(ms).format('m:ss');
 
@@ -49,32 +48,18 @@ export function RecordingPanel({ recording, onCancel }: Props) {
       <View style={styles.words}>
         <View role="timer" style={styles.line}>
           <View style={styles.dot} />
-          <AppText
-            variant="label"
-            color="red"
-            lang="en"
-            maxFontSizeMultiplier={MAX_GROWTH}
-            style={styles.digits}
-          >
+          <AppText variant="label" color="red" lang="en" style={styles.digits}>
             {`${clock(elapsed)} / ${clock(LIMIT_MS)}`}
           </AppText>
         </View>
-        <AppText
-          weight="semibold"
-          lang={lang}
-          maxFontSizeMultiplier={MAX_GROWTH}
-        >
+        <AppText weight="semibold" lang={lang}>
           {Array.from(words).slice(-LATEST_CHARACTERS).join('') ||
             t(`translate.${invitation}`, { lng: lang })}
         </AppText>
         {gesture === 'hold' && (
           <View style={styles.slide}>
             <Glyph icon={ChevronLeft} size={16} color="muted" />
-            <AppText
-              variant="caption"
-              maxFontSizeMultiplier={MAX_GROWTH}
-              style={styles.words}
-            >
+            <AppText variant="caption" style={styles.words}>
               {t('translate.voice.slide')}
             </AppText>
           </View>

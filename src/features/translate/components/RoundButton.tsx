@@ -27,6 +27,7 @@ export function RoundButton({
       <AppText
         variant="label"
         weight="regular"
+        color="text"
         maxFontSizeMultiplier={1.2}
         selectable={false}
       >

@@ -32,7 +32,9 @@ export function ConversationScreen({
   const showMenu = useAction(async ({ db }, chosen: Translation[]) => {
     await showTurnMenu(chosen);
     if (await translationTable.find(db, translationId)) return;
-    const survivor = turns?.find(turn => !chosen.includes(turn));
+    const index = turns?.findIndex(({ id }) => id === translationId) ?? 0;
+    const survivor =
+      chosen.length === 1 && turns?.[index === 0 ? 1 : index - 1];
     if (survivor) navigation.setParams({ translationId: survivor.id });
     else if (navigation.isFocused()) navigation.goBack();
   });

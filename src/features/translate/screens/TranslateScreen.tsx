@@ -1,4 +1,3 @@
-import type { LanguagePair } from '@temavia/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '../../../components/frame/ScreenFrame';
@@ -6,7 +5,6 @@ import { TitleBar } from '../../../components/frame/TitleBar';
 import { SavingToChip } from '../../../components/journey/SavingToChip';
 import { TabStrip } from '../../../components/ui/TabStrip';
 import { useFiling } from '../../../hooks/useFiling';
-import { useLanguagePair } from '../../../hooks/useLanguagePair';
 import { Composer } from '../components/Composer';
 import { LanguageBar } from '../components/LanguageBar';
 import { LiveConversation } from '../components/LiveConversation';
@@ -19,19 +17,13 @@ export function TranslateScreen() {
   const { t } = useTranslation();
   const [subTab, setSubTab] = useState<SubTab>('translate');
   const { journey, isKnown } = useFiling();
-  const [pair, setPair] = useLanguagePair(journey);
-  const composer = useComposer(pair, journey?.id ?? null);
+  const composer = useComposer(journey);
   const { recording, cancel: cancelRecording } = composer.microphone;
   const isTranslating = subTab === 'translate' && isKnown;
 
   function open(tab: SubTab) {
     if (recording) cancelRecording();
     setSubTab(tab);
-  }
-
-  function reply(replyPair: LanguagePair) {
-    void setPair(replyPair);
-    void composer.speak('tap', replyPair);
   }
 
   return (
@@ -52,22 +44,16 @@ export function TranslateScreen() {
           />
         </>
       }
-      footer={
-        isTranslating && <Composer composer={composer} lang={pair.source} />
-      }
+      footer={isTranslating && <Composer composer={composer} />}
     >
       {isTranslating && (
         <>
           <LanguageBar
-            pair={pair}
+            pair={composer.pair}
             disabled={recording !== null}
-            onChange={setPair}
+            onChange={composer.setPair}
           />
-          <LiveConversation
-            journey={journey}
-            composer={composer}
-            onReply={reply}
-          />
+          <LiveConversation journey={journey} composer={composer} />
         </>
       )}
       {subTab === 'phrases' && (
