@@ -24,10 +24,6 @@ test('silence, a slip of the finger and a denied microphone are each explained, 
   await openApp(page);
   await openTranslate(page);
 
-  await holdMicrophone(page, 2);
-  await page.mouse.up();
-  await expect(notice).toContainText('No speech was heard');
-
   // Both taps come from inside the page, so that no load can stretch the time between them.
   await microphoneButton(page).evaluate(async (button: HTMLElement) => {
     button.click();
@@ -35,6 +31,10 @@ test('silence, a slip of the finger and a denied microphone are each explained, 
     button.click();
   });
   await expect(notice).toContainText('That was too short');
+
+  await holdMicrophone(page, 2);
+  await page.mouse.up();
+  await expect(notice).toContainText('No speech was heard');
 
   await context.clearPermissions();
   await context.grantPermissions([]);
