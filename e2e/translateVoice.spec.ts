@@ -50,7 +50,7 @@ test('acceptance 6 and 7: a spoken phrase joins its journey, and its star puts i
   await expect(phrase).toBeVisible();
 
   await restartApp(page);
-  await page.evaluate(() => document.fonts.ready);
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await openTranslate(page);
   await page.getByRole('tab', { name: 'Phrases' }).click();

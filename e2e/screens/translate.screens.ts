@@ -86,6 +86,7 @@ tour('translate', async ({ page, context, standIn, lang, open, shoot, t }) => {
   await shoot('phrases-no-voice');
 
   await tab('translate.conversation').click();
+  // Typing clears the microphone's notice.
   await entry.fill('.');
   await entry.fill('');
   await addJourney({ city: 'Amsterdam' });
