@@ -61,6 +61,7 @@ export async function startMockProvider(
       response.destroy();
     }
   });
+  server.keepAliveTimeout = 60_000;
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {

@@ -2,13 +2,19 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import pg from 'pg';
-import { expect, it, onTestFinished } from 'vitest';
-import { liveServers, PATIENTLY, postJson } from './__tests__/liveServer';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import {
+  GREETING,
+  liveServers,
+  PATIENTLY,
+  postJson,
+} from './__tests__/liveServer';
 import {
   eventsIn,
   goodReply,
   KYOTO,
   scriptedModel,
+  untilAborted,
 } from './__tests__/scriptedModel';
 
 const { start, databaseUrl } = liveServers();
@@ -78,6 +84,29 @@ it('logs the code of an error that ends a stream', async () => {
       code: 'unavailable',
     });
 });
+
+it.each([
+  ['/route', KYOTO],
+  ['/translate', GREETING],
+])(
+  'stops the model when the caller of %s leaves before any answer',
+  async (path, body) => {
+    const printed = vi.spyOn(console, 'error');
+    const caller = new AbortController();
+    const model = scriptedModel(call => {
+      caller.abort();
+      return untilAborted(call.signal);
+    });
+    const { url, log } = await start(model);
+    await expect(postJson(url + path, body, caller)).rejects.toThrow();
+
+    await expect
+      .poll(() => log.at(-1), PATIENTLY)
+      .toMatchObject({ code: 'disconnected' });
+    expect(model.calls.map(call => call.signal.aborted)).toEqual([true]);
+    expect(printed).not.toHaveBeenCalled();
+  },
+);
 
 it('finishes a route while PostgreSQL is away, and serves again when it is back', async () => {
   const relay = await startRelay();

@@ -13,6 +13,8 @@ import { createModelGateway } from './model/gateway';
 import type { Model } from './model/model';
 import { createPostgresGazetteer } from './places/postgresGazetteer';
 
+/** A busy process gets one query through each per turn of its event loop. */
+const DATABASE_CONNECTIONS = 20;
 const QUERY_TIMEOUT_MS = 5000;
 const FORGET_EVERY_MS = 5 * 60_000;
 /** Longer than a load balancer's usual minute, so that it hangs up first. */
@@ -34,6 +36,7 @@ export async function startServer({
   await migrate(config.databaseUrl);
 
   const pool = createPool(config.databaseUrl, {
+    max: DATABASE_CONNECTIONS,
     query_timeout: QUERY_TIMEOUT_MS,
   });
   const gazetteer = createPostgresGazetteer(pool);

@@ -105,6 +105,20 @@ describe('the daily token budget', () => {
     expect((await translate(url)).status).toBe(200);
   });
 
+  it('lets a route that has started finish, and charges all its calls', async () => {
+    const model = scriptedModel(call => {
+      call.onUsage({ inputTokens: 9000, outputTokens: 1000 });
+      return goodReply(call);
+    });
+    const { url } = await start(model, { DAILY_TOKEN_BUDGET: '20000' });
+    expect(await (await postJson(`${url}/route`, KYOTO)).text()).toContain(
+      '"done"',
+    );
+    expect(await query('SELECT tokens FROM token_spend')).toEqual([
+      { tokens: '50000' },
+    ]);
+  });
+
   it('admits nothing when it is zero', async () => {
     const { url } = await start(translator(), { DAILY_TOKEN_BUDGET: '0' });
     expect((await translate(url)).status).toBe(503);

@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import { ApiError } from '../http/apiError';
+import { serverBusy } from './liveLimit';
 import { secondsLeftToday, today } from './utcDay';
 
 /** Replaces a reservation with the number of tokens really used. */
@@ -17,22 +18,17 @@ const RESERVE = `
 
 const CORRECT = 'UPDATE token_spend SET tokens = tokens + $2 WHERE day = $1';
 
-/**
- * While PostgreSQL is away, calls go uncounted so that running routes finish.
- * That is bounded: the rate limit admits no new request meanwhile.
- */
 export function createTokenBudget(
   pool: pg.Pool,
   tokensPerDay: number,
 ): TokenBudget {
-  const tryQuery = (sql: string, values: unknown[]) =>
-    pool.query(sql, values).catch(() => null);
-
   return {
     async reserve(tokens) {
       const day = today();
-      const reserved = await tryQuery(RESERVE, [day, tokens, tokensPerDay]);
-      if (reserved?.rowCount === 0) {
+      const reserved = await pool
+        .query(RESERVE, [day, tokens, tokensPerDay])
+        .catch(() => Promise.reject(serverBusy()));
+      if (reserved.rowCount === 0) {
         throw new ApiError(
           'budget_spent',
           "Today's AI budget is spent.",
@@ -40,7 +36,8 @@ export function createTokenBudget(
         );
       }
       return async usedTokens => {
-        if (reserved) await tryQuery(CORRECT, [day, usedTokens - tokens]);
+        // If PostgreSQL is away, the answer is still good and the estimate stands.
+        await pool.query(CORRECT, [day, usedTokens - tokens]).catch(() => {});
       };
     },
   };

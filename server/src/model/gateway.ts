@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 import { z } from 'zod';
 import { ApiError } from '../http/apiError';
 import type { TokenBudget } from '../limits/tokenBudget';
-import { metered, type TokenCount } from './metered';
+import { metered } from './metered';
 import {
   MalformedReply,
   type Model,
@@ -11,7 +11,7 @@ import {
   type TaskName,
 } from './model';
 import { readReply, type FieldListener } from './readReply';
-import { audioTokens } from './tokenEstimate';
+import { audioTokens, promptTokens } from './tokenEstimate';
 
 /** A call whose schema lists the reply's fields, all but `accepted`. */
 export interface Question<
@@ -20,14 +20,27 @@ export interface Question<
   replySchema: Schema;
 }
 
+/** Gathers the cost of the calls made under one reservation. */
+export interface Allowance {
+  meters: (() => number)[];
+}
+
 /** The one way to the model: every call is queued and counted. */
 export interface ModelGateway {
   /** A whole, valid reply. Malformed output is asked for once more. */
   ask<Schema extends z.ZodObject>(
     question: Question<Schema>,
   ): Promise<z.output<Schema>>;
+  /** Reserves once for all of `work`'s calls, so that it can always finish. */
+  withAllowance(
+    expectedTokens: number,
+    work: (allowance: Allowance) => Promise<void>,
+  ): Promise<void>;
   /** One attempt that reports each field, unvalidated, as it is written. */
-  stream(question: Question, onField: FieldListener): Promise<void>;
+  stream(
+    question: Question & { allowance: Allowance },
+    onField: FieldListener,
+  ): Promise<void>;
   transcribe(call: SpeechCall): Promise<string>;
   hasWaitingCalls(): boolean;
 }
@@ -41,47 +54,60 @@ const PRIORITY: Record<TaskName, number> = {
   syllabus: 1,
 };
 
+/** A model bound to a grammar can decline only through a field. */
+const declinable = (question: Question): ModelCall => ({
+  ...question,
+  replySchema: z.object({
+    accepted: z.boolean(),
+    ...question.replySchema.shape,
+  }),
+});
+
 export function createModelGateway(
   model: Model,
   { slots, budget }: { slots: number; budget?: TokenBudget },
 ): ModelGateway {
   const queue = new PQueue({ concurrency: slots });
 
-  async function inTurn<Result>(
+  const inTurn = <Result>(
     { task, signal }: Pick<ModelCall, 'task' | 'signal'>,
-    tokens: TokenCount,
     work: () => Promise<Result>,
-  ): Promise<Result> {
-    signal.throwIfAborted();
-    const settle = await budget?.reserve(tokens.expected);
-    try {
-      return await queue.add(work, { priority: PRIORITY[task], signal });
-    } finally {
-      await settle?.(tokens.used());
-    }
-  }
+  ) => queue.add(work, { priority: PRIORITY[task], signal });
 
-  const stream: ModelGateway['stream'] = (question, onField) => {
-    const { chunks, tokens } = metered(model, {
-      ...question,
-      // A model bound to a grammar can decline only through a field.
-      replySchema: z.object({
-        accepted: z.boolean(),
-        ...question.replySchema.shape,
-      }),
-    });
-    return inTurn(question, tokens, () => readReply(chunks, onField));
+  const withAllowance: ModelGateway['withAllowance'] = async (tokens, work) => {
+    const settle = await budget?.reserve(tokens);
+    const meters: Allowance['meters'] = [];
+    try {
+      await work({ meters });
+    } finally {
+      await settle?.(meters.reduce((sum, used) => sum + used(), 0));
+    }
+  };
+
+  const stream: ModelGateway['stream'] = (
+    { allowance, ...question },
+    onField,
+  ) => {
+    const { chunks, usedTokens } = metered(model, declinable(question));
+    allowance.meters.push(usedTokens);
+    return inTurn(question, () => readReply(chunks, onField));
   };
 
   const askOnce: ModelGateway['ask'] = async question => {
     const fields = new Map<string, unknown>();
-    await stream(question, (key, value) => fields.set(key, value));
+    const tokens = promptTokens(question) + question.maxOutputTokens;
+    await withAllowance(tokens, allowance =>
+      stream({ ...question, allowance }, (key, value) =>
+        fields.set(key, value),
+      ),
+    );
     const reply = question.replySchema.safeParse(Object.fromEntries(fields));
     if (!reply.success) throw new MalformedReply();
     return reply.data;
   };
 
   return {
+    withAllowance,
     stream,
     hasWaitingCalls: () => queue.size > 0,
 
@@ -99,12 +125,9 @@ export function createModelGateway(
           'This server has no speech model. Send text instead.',
         );
       }
-      const expected = audioTokens(call.wav);
-      return inTurn(
-        { task: 'translation', signal: call.signal },
-        { expected, used: () => expected },
-        () => transcribe(call),
-      );
+      // Speech is billed by its length, so the estimate stands.
+      await budget?.reserve(audioTokens(call.wav));
+      return inTurn({ ...call, task: 'translation' }, () => transcribe(call));
     },
   };
 }

@@ -1,17 +1,11 @@
 import { ModelError, type Model, type ModelCall } from './model';
 import { promptTokens, textTokens } from './tokenEstimate';
 
-export interface TokenCount {
-  expected: number;
-  used(): number;
-}
-
 const wasTurnedAway = (error: unknown) =>
   error instanceof ModelError && ['busy', 'unavailable'].includes(error.code);
 
 /** A call that starts when its chunks are read, and counts what it costs. */
 export function metered(model: Model, call: ModelCall) {
-  const prompt = promptTokens(call);
   let billed = false;
   let written = '';
   let reported: number | undefined;
@@ -33,9 +27,9 @@ export function metered(model: Model, call: ModelCall) {
     }
   }
 
-  const tokens: TokenCount = {
-    expected: prompt + call.maxOutputTokens,
-    used: () => reported ?? (billed ? prompt + textTokens(written) : 0),
+  return {
+    chunks: write(),
+    usedTokens: () =>
+      reported ?? (billed ? promptTokens(call) + textTokens(written) : 0),
   };
-  return { chunks: write(), tokens };
 }

@@ -3,7 +3,6 @@ import {
   type RouteEvent,
   type StreamErrorCode,
 } from '@temavia/contract';
-import { ApiError } from '../http/apiError';
 import { ModelError } from '../model/model';
 
 const HEARTBEAT_MS = 10_000;
@@ -16,12 +15,8 @@ interface Source {
   onFailure(error: Error): void;
 }
 
-function streamCodeOf(error: unknown): StreamErrorCode {
-  if (error instanceof ModelError) return error.code;
-  return error instanceof ApiError && error.code === 'budget_spent'
-    ? 'busy'
-    : 'unavailable';
-}
+const streamCodeOf = (error: unknown): StreamErrorCode =>
+  error instanceof ModelError ? error.code : 'unavailable';
 
 /**
  * The source's events as lines of JSON. Resolves at the first event or

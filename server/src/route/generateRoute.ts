@@ -7,15 +7,21 @@ import type {
   RouteRequest,
   StopEvent,
 } from '@temavia/contract';
+import type { Allowance, ModelGateway } from '../model/gateway';
 import { isRefusal } from '../model/model';
+import { textTokens } from '../model/tokenEstimate';
 import type { Gazetteer } from '../places/gazetteer';
 import type { SyllabusDay } from '../tasks/syllabus';
 import { planDays } from './planDays';
 import { walkingOrder } from './walkingOrder';
-import type { Writer } from './writeParts';
 import { writeStops } from './writeStops';
 
-interface RouteOptions extends Writer {
+/** The prompts and the output caps of one day's calls. */
+const MOST_TOKENS_PER_DAY = 6000;
+
+interface RouteOptions {
+  gateway: ModelGateway;
+  signal: AbortSignal;
   gazetteer: Pick<Gazetteer, 'findPlace'>;
   emit(event: DayEvent | StopEvent): void;
 }
@@ -37,19 +43,19 @@ async function pinned(
 }
 
 /**
- * Emits whatever `request.held` lacks, and resolves once the route is whole.
  * When one part fails, the others still finish, since they are being paid
  * for. Only a refusal stops them.
  */
-export async function generateRoute(
+async function writeRoute(
   request: RouteRequest,
   { gateway, gazetteer, signal: outerSignal, emit }: RouteOptions,
+  allowance: Allowance,
 ): Promise<void> {
   const refusal = new AbortController();
   const signal = AbortSignal.any([outerSignal, refusal.signal]);
   // Every call of the route listens to it.
   setMaxListeners(0, signal);
-  const writer = { gateway, signal };
+  const writer = { gateway, allowance, signal };
 
   const jobs: Promise<void>[] = [];
   const failures: unknown[] = [];
@@ -96,4 +102,14 @@ export async function generateRoute(
   for (const job of jobs) await job;
   signal.throwIfAborted();
   if (failures.length > 0) throw failures[0];
+}
+
+/** Emits whatever `request.held` lacks, and resolves once the route is whole. */
+export function generateRoute(request: RouteRequest, options: RouteOptions) {
+  // Both calls for a day's stops may quote much of the request.
+  const quoted = 2 * textTokens(JSON.stringify(request));
+  return options.gateway.withAllowance(
+    request.days * (MOST_TOKENS_PER_DAY + quoted),
+    allowance => writeRoute(request, options, allowance),
+  );
 }

@@ -1,8 +1,9 @@
-import type { ModelGateway, Question } from '../model/gateway';
+import type { Allowance, ModelGateway, Question } from '../model/gateway';
 import { MalformedReply, ModelError } from '../model/model';
 
 export interface Writer {
   gateway: ModelGateway;
+  allowance: Allowance;
   signal: AbortSignal;
 }
 
@@ -15,7 +16,7 @@ interface Job<Part> {
 
 /** Streams the parts of one reply, then asks once more for any that it lacks. */
 export async function writeParts<Part extends { key: string }>(
-  { gateway, signal }: Writer,
+  { gateway, allowance, signal }: Writer,
   { parts, taskFor, take }: Job<Part>,
 ): Promise<void> {
   const missing = new Map(parts.map(part => [part.key, part]));
@@ -25,7 +26,7 @@ export async function writeParts<Part extends { key: string }>(
     if (missing.size === 0) return;
     try {
       const task = taskFor([...missing.values()]);
-      await gateway.stream({ ...task, signal }, (key, written) => {
+      await gateway.stream({ ...task, allowance, signal }, (key, written) => {
         const part = missing.get(key);
         if (part && take(part, written, lastChance)) missing.delete(key);
       });
