@@ -1,5 +1,5 @@
 import type { TextReader } from '../../src/device/textReader';
 
-export function createFakeTextReader() {
-  return {} satisfies TextReader;
+export function createFakeTextReader(): TextReader {
+  return { read: async () => 'Lake Biwa Canal, completed 1890' };
 }

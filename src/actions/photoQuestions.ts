@@ -3,8 +3,8 @@ import { captureTimes } from '../domain/dates';
 import type { PhotoQuestion } from '../domain/entities';
 import { Failure, throwStorageFailure } from '../domain/failure';
 import { newId } from '../domain/ids';
-import { readQuestionsAbout } from '../storage/photoQuestions';
-import { journeyTable, photoQuestionTable } from '../storage/tables';
+import { readJourneyOf, readQuestionsAbout } from '../storage/photoQuestions';
+import { photoQuestionTable } from '../storage/tables';
 import type { JobOutcome } from './jobs';
 import type { Runtime } from './runtime';
 
@@ -31,7 +31,7 @@ export async function fetchPhotoAnswer(
 ) {
   const { nativeLang } = settings.getState();
   const [journey, questions, image] = await Promise.all([
-    asked.journeyId === null ? null : journeyTable.find(db, asked.journeyId),
+    readJourneyOf(db, asked),
     readQuestionsAbout(db, asked.imagePath),
     services.files
       .asUpload(asked.imagePath, 'image/jpeg')

@@ -1,6 +1,6 @@
 import type { PhotoQuestion } from '../domain/entities';
 import type { Database } from './database';
-import { photoQuestionTable } from './tables';
+import { journeyTable, photoQuestionTable, stopTable } from './tables';
 
 /** Every question about one picture, in the order of asking. */
 export function readQuestionsAbout(
@@ -12,4 +12,46 @@ export function readQuestionsAbout(
     'WHERE imagePath = ? ORDER BY createdAt, rowid',
     [imagePath],
   );
+}
+
+export interface PhotoThread {
+  first: PhotoQuestion;
+  questions: PhotoQuestion[];
+  /** Null for Unfiled. */
+  city: string | null;
+}
+
+/** Null once the picture's last question is deleted. */
+export async function readPhotoThread(
+  db: Database,
+  imagePath: string,
+): Promise<PhotoThread | null> {
+  const questions = await readQuestionsAbout(db, imagePath);
+  const [first] = questions;
+  if (!first) return null;
+  const journey = await readJourneyOf(db, first);
+  return { first, questions, city: journey?.city ?? null };
+}
+
+export async function readJourneyOf(
+  db: Database,
+  { journeyId }: PhotoQuestion,
+) {
+  return journeyId === null ? null : journeyTable.find(db, journeyId);
+}
+
+/** An unsaved photo can outlive its stop, or its journey; it then goes to Unfiled. */
+export async function withoutDeletedParents(
+  db: Database,
+  question: PhotoQuestion,
+): Promise<PhotoQuestion> {
+  const [journey, stop] = await Promise.all([
+    readJourneyOf(db, question),
+    question.stopId === null ? null : stopTable.find(db, question.stopId),
+  ]);
+  return {
+    ...question,
+    journeyId: journey?.id ?? null,
+    stopId: stop?.id ?? null,
+  };
 }

@@ -1,3 +1,0 @@
-import type { CameraService } from '../../src/device/camera';
-
-export const browserCamera: CameraService = {};

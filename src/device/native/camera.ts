@@ -1,3 +1,0 @@
-import type { CameraService } from '../camera';
-
-export const nativeCamera: CameraService = {};
