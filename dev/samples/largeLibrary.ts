@@ -2,10 +2,8 @@ import { LANGUAGES, LIMITS, PROFILES } from '@temavia/contract';
 import { toByteArray } from 'base64-js';
 import type { Runtime } from '../../src/actions/runtime';
 import { addDays, deviceToday } from '../../src/domain/dates';
-import {
-  readJourneyHeadlines,
-  type JourneyPlan,
-} from '../../src/storage/journeys';
+import type { JourneyPlan } from '../../src/domain/entities';
+import { readJourneyHeadlines } from '../../src/storage/journeys';
 import { pathsOf } from '../../src/storage/photoFiles';
 import { SAMPLE_CITIES } from '../content/cities/sampleCities';
 import { paragraph } from '../content/localized';

@@ -1,4 +1,4 @@
-import type { JourneyPlan } from '../../src/storage/journeys';
+import type { JourneyPlan } from '../../src/domain/entities';
 import type { Localized } from '../content/localized';
 import { PHRASEBOOK } from '../content/phrasebook';
 import {

@@ -1,6 +1,5 @@
 import { dateOf, daysBetween } from '../../src/domain/dates';
-import type { Report } from '../../src/domain/entities';
-import type { JourneyPlan } from '../../src/storage/journeys';
+import type { JourneyPlan, Report } from '../../src/domain/entities';
 import { draftReport } from '../content/report';
 import { sampleReport } from './entities';
 import { capturedAt } from './fieldItems';

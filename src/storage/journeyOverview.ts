@@ -1,7 +1,7 @@
-import type { Report } from '../domain/entities';
+import type { JourneyPlan, Report } from '../domain/entities';
 import type { RecordCounts } from '../domain/record';
 import type { Database } from './database';
-import { readJourneyPlan, type JourneyPlan } from './journeys';
+import { readJourneyPlan } from './journeys';
 import { readRecordCounts } from './record';
 import { reportTable } from './tables';
 

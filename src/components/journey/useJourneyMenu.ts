@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { deleteJourney } from '../../actions/journeys';
@@ -8,6 +9,7 @@ import { markCompleted, reopenJourney } from '../../actions/journeyStatus';
 import type { Journey } from '../../domain/entities';
 import { currentStatus } from '../../domain/status';
 import { showToast } from '../../hooks/toast';
+import { useExportJourney } from '../../hooks/useExportJourney';
 import { useRuntime } from '../../hooks/useRuntime';
 import { joinFacts } from '../../i18n/joinFacts';
 import {
@@ -41,6 +43,7 @@ function whatDeletingDoes(
 export function useJourneyMenu() {
   const { t } = useTranslation();
   const app = useRuntime();
+  const exportJourney = useExportJourney();
 
   /** Asks, deletes, and says whether the journey is gone. */
   async function confirmDelete({ id }: Journey): Promise<boolean> {
@@ -71,6 +74,11 @@ export function useJourneyMenu() {
             icon: CircleCheck,
             run: () => markCompleted(app, journey.id),
           },
+      {
+        label: t('report.export'),
+        icon: Share,
+        run: () => exportJourney(journey.id),
+      },
       {
         label: t('common.delete'),
         icon: Trash,

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Side } from '../sides';
 import { CellLink } from './CellLink';
-import { Passage, Passages } from './Passages';
+import { Passages } from './Passages';
+import { ReportOffer } from './ReportOffer';
 
 export function Discoveries({ side }: { side: Side }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!side.report)
-    return <Passage color="muted">{t('compare.noReport')}</Passage>;
+  if (!side.report) return <ReportOffer side={side} />;
   const { discoveries, lang, journeyId } = side.report;
   return (
     <>

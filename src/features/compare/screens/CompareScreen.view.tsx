@@ -35,12 +35,12 @@ export function CompareView({ pair }: { pair: Pair }) {
       <Section title={t('compare.objectives')}>
         <Objectives pair={pair} />
       </Section>
-      <Section title={t('compare.discoveries')}>
+      <Section title={t('report.discoveries')}>
         <SideBySide pair={pair}>
           {side => <Discoveries side={side} />}
         </SideBySide>
       </Section>
-      <Section title={t('compare.openQuestions')}>
+      <Section title={t('report.openQuestions')}>
         <SideBySide pair={pair}>
           {side => <OpenQuestions side={side} />}
         </SideBySide>

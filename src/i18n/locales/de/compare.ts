@@ -2,8 +2,6 @@ export const compare = {
   title: 'Vergleichen',
   topic: 'Thema',
   objectives: 'Lernziele',
-  discoveries: 'Entdeckungen',
-  openQuestions: 'Offene Fragen',
   record: 'Journal',
   allDays: 'Alle {{days}} Tage zeigen',
   fewerDays: 'Weniger zeigen',
@@ -11,7 +9,6 @@ export const compare = {
   emptyRecord: 'Noch keine Einträge',
   noReport: 'Diese Reise hat noch keinen Bericht.',
   withReport: 'Sie kommen mit dem Bericht.',
-  writing: 'Der Bericht entsteht …',
   openReport: 'Bericht öffnen',
   openRecord: 'Journal öffnen',
 };

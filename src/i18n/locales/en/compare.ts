@@ -2,8 +2,6 @@ export const compare = {
   title: 'Compare',
   topic: 'Topic',
   objectives: 'Objectives',
-  discoveries: 'Discoveries',
-  openQuestions: 'Open questions',
   record: 'Record',
   allDays: 'Show all {{days}} days',
   fewerDays: 'Show less',
@@ -11,7 +9,6 @@ export const compare = {
   emptyRecord: 'Nothing recorded yet',
   noReport: 'This journey has no report yet.',
   withReport: 'These come with the report.',
-  writing: 'Writing the report…',
   openReport: 'Open report',
   openRecord: 'Open record',
 } as const;

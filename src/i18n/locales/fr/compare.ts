@@ -2,8 +2,6 @@ export const compare = {
   title: 'Comparer',
   topic: 'Sujet',
   objectives: 'Objectifs d’apprentissage',
-  discoveries: 'Découvertes',
-  openQuestions: 'Questions ouvertes',
   record: 'Carnet',
   allDays: 'Afficher les {{days}} jours',
   fewerDays: 'Réduire',
@@ -11,7 +9,6 @@ export const compare = {
   emptyRecord: 'Rien pour l’instant',
   noReport: 'Ce voyage n’a pas encore de rapport.',
   withReport: 'Elles viendront avec le rapport.',
-  writing: 'Rédaction du rapport…',
   openReport: 'Voir le rapport',
   openRecord: 'Voir le carnet',
 };

@@ -2,8 +2,6 @@ export const compare = {
   title: '比較',
   topic: 'テーマ',
   objectives: '学習目標',
-  discoveries: '発見',
-  openQuestions: '残された問い',
   record: '記録',
   allDays: '{{days}}日分をすべて表示',
   fewerDays: '折りたたむ',
@@ -11,7 +9,6 @@ export const compare = {
   emptyRecord: 'まだ記録がありません',
   noReport: 'この旅のレポートはまだありません。',
   withReport: 'レポートを作成すると表示されます。',
-  writing: 'レポートを作成中…',
   openReport: 'レポートを開く',
   openRecord: '記録を開く',
 };

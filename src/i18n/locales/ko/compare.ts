@@ -2,8 +2,6 @@ export const compare = {
   title: '비교',
   topic: '주제',
   objectives: '학습 목표',
-  discoveries: '발견',
-  openQuestions: '남은 질문',
   record: '기록',
   allDays: '{{days}}일 모두 보기',
   fewerDays: '접기',
@@ -11,7 +9,6 @@ export const compare = {
   emptyRecord: '아직 기록이 없습니다',
   noReport: '이 여정에는 아직 보고서가 없습니다.',
   withReport: '보고서를 만들면 표시됩니다.',
-  writing: '보고서 작성 중…',
   openReport: '보고서 열기',
   openRecord: '기록 열기',
 };

@@ -2,8 +2,6 @@ export const compare = {
   title: '对比',
   topic: '主题',
   objectives: '学习目标',
-  discoveries: '发现',
-  openQuestions: '待解问题',
   record: '记录',
   allDays: '显示全部{{days}}天',
   fewerDays: '收起',
@@ -11,7 +9,6 @@ export const compare = {
   emptyRecord: '还没有记录',
   noReport: '这段旅程还没有报告。',
   withReport: '生成报告后显示。',
-  writing: '正在撰写报告…',
   openReport: '查看报告',
   openRecord: '查看记录',
 };
