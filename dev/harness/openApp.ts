@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Settings } from '../../src/domain/settings';
 
 export const appIsReady = (page: Page) =>
-  page.waitForFunction(() => 'temavia' in globalThis);
+  page.waitForFunction(() => globalThis.temavia?.navigation.isReady());
 
 /** Opens the app past Onboarding. Settings that the app later stores win over these. */
 export async function openApp(

@@ -12,13 +12,23 @@ const rootAt = (id: string) =>
 const phone = rootAt('app');
 
 function showControls(app: Runtime) {
-  exposeHandle(app);
   rootAt('controls').render(
     <>
       <FaultControls />
       <SampleControls app={app} />
     </>,
   );
+}
+
+function onReady(app: Runtime) {
+  exposeHandle(app);
+  // At phone width the page is the app alone, and makes no request of its own.
+  const besidePhone = matchMedia('(min-width: 760px)');
+  if (besidePhone.matches) showControls(app);
+  else
+    besidePhone.addEventListener('change', () => showControls(app), {
+      once: true,
+    });
 }
 
 const secondTabNotice = setTimeout(
@@ -35,6 +45,6 @@ const secondTabNotice = setTimeout(
 void navigator.locks.request('temavia', () => {
   clearTimeout(secondTabNotice);
   scaleText(Number(new URLSearchParams(location.search).get('textScale') ?? 1));
-  phone.render(<App services={browserServices} onReady={showControls} />);
+  phone.render(<App services={browserServices} onReady={onReady} />);
   return new Promise(() => {});
 });
