@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { changeSettings } from '../../../actions/settings';
 import { ScreenFrame } from '../../../components/frame/ScreenFrame';
 import { LanguageRows } from '../../../components/LanguageRows';
+import { RestoreRow } from '../../../components/RestoreRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Block } from '../../../components/ui/Block';
 import { Button } from '../../../components/ui/Button';
@@ -39,6 +40,9 @@ export function OnboardingScreen() {
           <ProfileChoices chosen={profile} onChoose={setProfile} />
           <Block flush>
             <LanguageRows />
+          </Block>
+          <Block flush>
+            <RestoreRow />
           </Block>
           <View style={styles.promise}>
             <Glyph icon={ShieldCheck} size={16} color="muted" />
