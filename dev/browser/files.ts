@@ -2,6 +2,8 @@ import { splitPath, type FileStore, type Folder } from '../../src/device/files';
 import { throwStorageFailure } from '../../src/domain/failure';
 
 const objectUrls = new Map<string, string>();
+// Opening a file to append copies all of it, so a writer stays open until the file is next used.
+const appenders = new Map<string, FileSystemWritableFileStream>();
 
 async function openFolder(folder: Folder) {
   return (await navigator.storage.getDirectory()).getDirectoryHandle(folder, {
@@ -9,8 +11,15 @@ async function openFolder(folder: Folder) {
   });
 }
 
+async function finishAppending(path: string) {
+  const writer = appenders.get(path);
+  appenders.delete(path);
+  await writer?.close();
+}
+
 async function openHandle(path: string, create = false) {
   const { folder, name } = splitPath(path);
+  await finishAppending(path);
   return (await openFolder(folder)).getFileHandle(name, { create });
 }
 
@@ -21,20 +30,22 @@ function forgetUrl(path: string) {
   objectUrls.delete(path);
 }
 
-async function writeFile(
-  path: string,
-  content: Uint8Array,
-  keepExistingData: boolean,
-) {
-  const handle = await openHandle(path, true);
-  const position = keepExistingData ? (await handle.getFile()).size : 0;
-  const writer = await handle.createWritable({ keepExistingData });
-  await writer.write({
-    type: 'write',
-    position,
-    data: new Uint8Array(content),
-  });
+async function writeFile(path: string, content: Uint8Array) {
+  const writer = await (await openHandle(path, true)).createWritable();
+  await writer.write(new Uint8Array(content));
   await writer.close();
+  forgetUrl(path);
+}
+
+async function appendToFile(path: string, content: Uint8Array) {
+  let writer = appenders.get(path);
+  if (!writer) {
+    const handle = await openHandle(path);
+    writer = await handle.createWritable({ keepExistingData: true });
+    await writer.seek((await handle.getFile()).size);
+    appenders.set(path, writer);
+  }
+  await writer.write(new Uint8Array(content));
   forgetUrl(path);
 }
 
@@ -57,11 +68,10 @@ export const browserFiles: FileStore = {
     return new Uint8Array(await part.arrayBuffer());
   },
 
-  write: (path, content) =>
-    writeFile(path, content, false).catch(throwStorageFailure),
+  write: (path, content) => writeFile(path, content).catch(throwStorageFailure),
 
   append: (path, content) =>
-    writeFile(path, content, true).catch(throwStorageFailure),
+    appendToFile(path, content).catch(throwStorageFailure),
 
   async move(from, to) {
     await browserFiles.write(to, await browserFiles.read(from));
@@ -71,6 +81,7 @@ export const browserFiles: FileStore = {
   async remove(path) {
     const { folder, name } = splitPath(path);
     forgetUrl(path);
+    await finishAppending(path);
     await (
       await openFolder(folder)
     )
