@@ -117,6 +117,9 @@ describe('the name shown', () => {
     ['Munich', 'ja', 'ミュンヘン', 'ドイツ'],
     ['Münch', 'de', 'München', 'Deutschland'],
     ['慕尼黑', 'fr', 'Munich', 'Allemagne'],
+    ['Hiroshima', 'zh', '广岛', '日本'],
+    ['Istanbul', 'ko', '이스탄불', expect.any(String)],
+    ['Istanbul', 'zh', 'Istanbul', '土耳其'],
     ['Edo', 'en', 'Tokyo', 'Japan'],
   ])(
     'without language tags, %s in %s is %s',

@@ -35,3 +35,5 @@ export const initials = (name: string) =>
   foldedWords(name)
     .map(word => word[0])
     .join('');
+
+export const isLatinKey = (key: string) => /^[a-z]/.test(key);

@@ -2,7 +2,7 @@ import type { CityMatch, Language } from '@temavia/contract';
 import type pg from 'pg';
 import { foldedWords } from '../fold';
 import { romanize } from '../romanize';
-import { cityKey, withoutCitySuffix } from './cityKeys';
+import { cityKey, isLatinKey, withoutCitySuffix } from './cityKeys';
 import { citiesNamed, citiesStartingWith, type CityHit } from './cityQueries';
 import { describeCity } from './describeCity';
 import { nearSpellings } from './nearSpellings';
@@ -88,8 +88,11 @@ function shortlist(candidates: Candidate[], query: string, lang: Language) {
   const words = spaced(query);
   const nameBonus = (city: Candidate) =>
     city.exact ? EXACT_BONUS : opensWith(city, words) ? FIRST_WORDS_BONUS : 0;
-  const homeBonus = ({ countryCode }: Candidate) =>
-    HOME_COUNTRIES[lang].includes(countryCode) ? HOME_BONUS : 0;
+  // At home a city goes by its main name, or by one in the home script.
+  const homeBonus = ({ countryCode, isMain, key }: Candidate) =>
+    HOME_COUNTRIES[lang].includes(countryCode) && (isMain || !isLatinKey(key))
+      ? HOME_BONUS
+      : 0;
   const ranked = candidates
     .map(city => ({
       ...city,

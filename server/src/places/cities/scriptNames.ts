@@ -1,5 +1,7 @@
 import type { Language } from '@temavia/contract';
+import { distance } from 'fastest-levenshtein';
 import { fold } from '../fold';
+import { romanize } from '../romanize';
 import { withoutCitySuffix } from './cityKeys';
 
 export type NamesByLanguage = Partial<Record<Language, string>>;
@@ -23,32 +25,40 @@ const KANJI_COUNTRIES = new Set(['JP', 'CN', 'TW', 'HK', 'MO']);
 export const isInScriptOf = (lang: Language, name: string) =>
   SCRIPTS[lang].test(name);
 
-const isSimplified = (name: string) => fold(name) === name;
+/** Of 비잔티움 and 이스탄불, the one that sounds like Istanbul. */
+function closestInSound(names: string[], mainName: string) {
+  const gap = (name: string) => distance(romanize(name), fold(mainName));
+  return names.toSorted((a, b) => gap(a) - gap(b))[0];
+}
+
+/** The spellings of the name that is listed most often. A former name is listed once. */
+function mostListed(names: string[]): string[] {
+  const [most = [], ...others] = names
+    .map(name => names.filter(other => fold(other) === fold(name)))
+    .sort((a, b) => b.length - a.length);
+  const isTied = others.some(
+    other => other[0] !== most[0] && other.length === most.length,
+  );
+  return isTied ? [] : most;
+}
 
 /** GeoNames' city files tag no languages, but some scripts show theirs. */
 export function scriptNames(
-  names: string[],
+  mainName: string,
+  otherNames: string[],
   countryCode: string,
 ): NamesByLanguage {
-  const eastAsian = names
+  const names = otherNames
     .filter(name => !LATIN.test(name))
-    // A name that also stands with 市 or 시 is the official one, not a former one.
-    .sort(
-      (a, b) =>
-        Number(withoutCitySuffix(b) !== b) - Number(withoutCitySuffix(a) !== a),
-    )
-    .map(name =>
-      names.includes(withoutCitySuffix(name)) || name.includes(' 시')
-        ? withoutCitySuffix(name)
-        : name,
-    );
-  const han = eastAsian.filter(name => HAN.test(name));
+    .map(withoutCitySuffix);
+  const writtenIn = (script: RegExp) => names.filter(name => script.test(name));
+  const han = mostListed(writtenIn(HAN));
+  const simplified = han.find(name => fold(name) === name);
   return {
-    zh: han.find(isSimplified) ?? han[0],
+    zh: simplified ?? (countryCode === 'CN' ? han : han.map(fold))[0],
     ja: KANJI_COUNTRIES.has(countryCode)
-      ? (han.find(name => !isSimplified(name) && fold(name) === han[0]) ??
-        han[0])
-      : eastAsian.find(name => KATAKANA.test(name)),
-    ko: eastAsian.find(name => isInScriptOf('ko', name)),
+      ? (han.find(name => name !== simplified) ?? simplified)
+      : closestInSound(writtenIn(KATAKANA), mainName),
+    ko: closestInSound(writtenIn(SCRIPTS.ko), mainName),
   };
 }

@@ -1,4 +1,4 @@
-import { cityKey, cityKeysOf } from '../cities/cityKeys';
+import { cityKey, cityKeysOf, isLatinKey } from '../cities/cityKeys';
 import { scriptNames } from '../cities/scriptNames';
 import { placeKeysOf } from '../stops/placeKeys';
 import type { CityEntry, Entry, PlaceEntry } from './entries';
@@ -26,7 +26,7 @@ const PROMINENCE_BY_FEATURE = new Map([
 ]);
 
 /** Most of a city's other Latin names are former ones, or from other languages. */
-const otherNamePenalty = (key: string) => (/^[a-z]/.test(key) ? 1.5 : 0);
+const otherNamePenalty = (key: string) => (isLatinKey(key) ? 1.5 : 0);
 
 const isUsable = (key: string) => key !== '' && key.length <= MAX_KEY_LENGTH;
 
@@ -57,7 +57,7 @@ function cityRows(city: CityEntry): TableRow[] {
   const values = [
     geonameId,
     name,
-    JSON.stringify(scriptNames(otherNames, countryCode)),
+    JSON.stringify(scriptNames(name, otherNames, countryCode)),
     city.lat,
     city.lon,
     countryCode,
