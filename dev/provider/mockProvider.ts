@@ -3,7 +3,7 @@ import { createServer, type IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
-export interface ProviderCall {
+interface ProviderCall {
   path: string;
   headers: IncomingHttpHeaders;
   body: Buffer;
@@ -12,7 +12,7 @@ export interface ProviderCall {
 }
 
 /** Frames to stream, where a throw resets the connection, or a whole reply. */
-export type Answer =
+type Answer =
   | Iterable<object>
   | AsyncIterable<object>
   | { status: number; body: object | string };

@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { today } from './utcDay';
 
 /** Stands for an address until the end of the day, in every process alike. */
-export type Pseudonym = (address: string) => Promise<string>;
+type Pseudonym = (address: string) => Promise<string>;
 
 const FIRST_SALT_WINS = `
   INSERT INTO daily_salt (day, salt) VALUES ($1, $2)
