@@ -73,8 +73,10 @@ const journeyHas = (word: string): Condition => ({
 function matching(kind: FoundKind, words: string[]): Condition {
   if (kind === 'journey' || words.length === 1)
     return joined('AND', words.map(has));
+  // A long word is usually a rare one, and rules most rows out before the others are tried.
+  const longestFirst = [...words].sort((a, b) => b.length - a.length);
   return joined('AND', [
-    ...words.map(word => joined('OR', [journeyHas(word), has(word)])),
+    ...longestFirst.map(word => joined('OR', [journeyHas(word), has(word)])),
     joined('OR', words.map(has)),
   ]);
 }

@@ -10,7 +10,7 @@ const LETTER =
   /[\s\S][\u0300-\u036f\u3099-\u309a\u1160-\u11ff\uff9e-\uff9f]*/gu;
 
 /** In the width of a Latin letter. A match further in than `uncut` gets `lead` before it. */
-const WIDTH = { uncut: 44, lead: 26 };
+const WIDTH = { uncut: 32, lead: 20 };
 const MOST_LETTERS = 200;
 const FIRST_WIDE_LETTER = '\u2e80';
 

@@ -3,7 +3,6 @@ import Route from 'lucide-react-native/icons/route';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CoverGround } from '../../../components/journey/CoverGround';
 import { RECORD_ICONS } from '../../../components/record/recordIcons';
 import { StoredPhoto } from '../../../components/StoredPhoto';
 import { AppText } from '../../../components/ui/AppText';
@@ -16,7 +15,7 @@ import type { Journey } from '../../../domain/entities';
 import { useSetting } from '../../../hooks/useRuntime';
 import { formatDate, formatTripDates } from '../../../i18n/formatDate';
 import type { Found } from '../../../storage/search';
-import { RADIUS, SPACE } from '../../../theme/tokens';
+import { coverColor, RADIUS, SPACE } from '../../../theme/tokens';
 import { tellingPassages } from '../passages';
 import { MarkedText } from './MarkedText';
 
@@ -33,9 +32,14 @@ function Emblem({ item }: { item: Found }) {
   switch (item.kind) {
     case 'journey':
       return (
-        <CoverGround seed={citySeed(item)} style={styles.emblem}>
+        <View
+          style={[
+            styles.emblem,
+            { backgroundColor: coverColor(citySeed(item)) },
+          ]}
+        >
           <Glyph icon={Route} color="onCover" />
-        </CoverGround>
+        </View>
       );
     case 'photo':
       return (

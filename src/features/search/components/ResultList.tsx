@@ -1,8 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import type { Journey } from '../../../domain/entities';
@@ -18,29 +17,30 @@ interface Props {
   onShowMore: (kind: FoundKind) => void;
 }
 
-type Row =
+type Row = { key: string } & (
   | { type: 'heading' | 'more'; kind: FoundKind }
-  | { type: 'result'; item: Found; journey?: Journey };
+  | { type: 'result'; item: Found; journey?: Journey }
+);
 
+const ROWS_IN_VIEW = 9;
+
+/** Keyed by place, so that the next keystroke changes the cards' text and builds no new ones. */
 function toRows({ groups, journeys }: SearchResults): Row[] {
   const journeyOf = (item: Found) =>
     item.kind === 'journey'
       ? item
       : journeys.find(journey => journey.id === item.journeyId);
   return groups.flatMap(({ kind, found, hasMore }): Row[] => [
-    { type: 'heading', kind },
-    ...found.map((item): Row => ({
+    { key: kind, type: 'heading', kind },
+    ...found.map((item, index): Row => ({
+      key: `${kind} ${index}`,
       type: 'result',
       item,
       journey: journeyOf(item),
     })),
-    ...(hasMore ? [{ type: 'more', kind } as const] : []),
+    ...(hasMore ? [{ key: `${kind} more`, type: 'more', kind } as const] : []),
   ]);
 }
-
-const keyOf = (row: Row) =>
-  row.type === 'result' ? row.item.id : `${row.type} ${row.kind}`;
-const typeOf = (row: Row) => (row.type === 'result' ? row.item.kind : row.type);
 
 export const ResultList = memo(function ResultList({
   results,
@@ -48,7 +48,7 @@ export const ResultList = memo(function ResultList({
   onShowMore,
 }: Props) {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<Row>>(null);
+  const list = useRef<FlatList<Row>>(null);
   const rows = useMemo(() => toRows(results), [results]);
   const { words } = results;
 
@@ -84,15 +84,15 @@ export const ResultList = memo(function ResultList({
   }
 
   return (
-    <FlashList
+    // FlatList draws the first rows in one pass, where FlashList measures its way through several.
+    <FlatList
       ref={list}
       data={rows}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
+      initialNumToRender={ROWS_IN_VIEW}
+      windowSize={3}
       renderItem={renderRow}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );
