@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RECORD_ICONS } from '../../../components/record/recordIcons';
-import { AppText } from '../../../components/ui/AppText';
+import { AppText, TextGrowthLimit } from '../../../components/ui/AppText';
 import { Block } from '../../../components/ui/Block';
 import { Glyph } from '../../../components/ui/Glyph';
 import { Touch } from '../../../components/ui/Touch';
@@ -13,6 +13,7 @@ import { useSetting } from '../../../hooks/useRuntime';
 import { formatDate } from '../../../i18n/formatDate';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { SIZE, SPACE } from '../../../theme/tokens';
+import { BAR_TEXT_GROWTH } from '../../../theme/typography';
 import type { Entry } from '../recordDays';
 
 export interface EntryProps {
@@ -61,10 +62,12 @@ export function EntryFrame({
         <View style={styles.top}>
           <Glyph icon={RECORD_ICONS[type]} size={16} color="muted" />
           <View style={styles.facts}>
-            <AppText variant="caption" numberOfLines={2} style={styles.kind}>
-              {joinFacts(name, remark)}
-            </AppText>
-            <AppText variant="caption">{time}</AppText>
+            <TextGrowthLimit value={BAR_TEXT_GROWTH}>
+              <AppText variant="caption" numberOfLines={2} style={styles.kind}>
+                {joinFacts(name, remark)}
+              </AppText>
+              <AppText variant="caption">{time}</AppText>
+            </TextGrowthLimit>
           </View>
         </View>
         {children}

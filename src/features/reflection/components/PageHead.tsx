@@ -2,7 +2,7 @@ import { countCharacters, LIMITS } from '@temavia/contract';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { DraftState } from '../../../actions/reflectionDraft';
-import { AppText } from '../../../components/ui/AppText';
+import { AppText, TextGrowthLimit } from '../../../components/ui/AppText';
 import { FailureNotice, Notice } from '../../../components/ui/Notice';
 import { useSetting, useToday } from '../../../hooks/useRuntime';
 import { formatDate } from '../../../i18n/formatDate';
@@ -40,17 +40,19 @@ export function PageHead({ page, draft: { text, failure }, onRetry }: Props) {
       style={styles.head}
       contentContainerStyle={styles.content}
     >
-      {failure && <FailureNotice failure={failure} onRetry={onRetry} />}
-      {isOverLimit && <Notice title={t('reflection.overLimit', { limit })} />}
-      <AppText
-        role="heading"
-        variant={stop ? 'title' : 'heading'}
-        lang={about ? journey?.nativeLang : uiLang}
-        maxFontSizeMultiplier={1.3}
-      >
-        {about || formatDate(stored?.localTime ?? today, 'weekdayLong', uiLang)}
-      </AppText>
-      {stop && <StopBrief stop={stop} lang={journey?.nativeLang} />}
+      <TextGrowthLimit value={1.3}>
+        {failure && <FailureNotice failure={failure} onRetry={onRetry} />}
+        {isOverLimit && <Notice title={t('reflection.overLimit', { limit })} />}
+        <AppText
+          role="heading"
+          variant={stop ? 'title' : 'heading'}
+          lang={about ? journey?.nativeLang : uiLang}
+        >
+          {about ||
+            formatDate(stored?.localTime ?? today, 'weekdayLong', uiLang)}
+        </AppText>
+        {stop && <StopBrief stop={stop} lang={journey?.nativeLang} />}
+      </TextGrowthLimit>
     </ScrollView>
   );
 }
