@@ -1,4 +1,5 @@
 import { launch } from '../../src/actions/launch';
+import { sweepPhotos } from '../../src/actions/photoFiles';
 import { createRuntime } from '../../src/actions/runtime';
 import { createTestServices } from './services';
 
@@ -7,5 +8,6 @@ export async function launchTestApp(services = createTestServices()) {
   const app = createRuntime(services);
   services.network.watch(isOnline => app.online.setState(isOnline));
   await launch(app);
+  await sweepPhotos(app);
   return { app, services };
 }

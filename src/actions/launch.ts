@@ -1,6 +1,5 @@
 import { INTERRUPTED_ROUTES_TO_PARTIAL } from '../storage/generation';
 import { finishInterruptedErase } from './erase';
-import { removeUnusedPhotos } from './photoFiles';
 import type { Runtime } from './runtime';
 import { loadSettings } from './settings';
 
@@ -14,11 +13,5 @@ export async function launch(app: Runtime): Promise<void> {
   await Promise.allSettled([
     app.db.write([INTERRUPTED_ROUTES_TO_PARTIAL]),
     files.clear('scratch'),
-    files.list('photos').then(photos =>
-      removeUnusedPhotos(
-        app,
-        photos.map(photo => photo.path),
-      ),
-    ),
   ]);
 }

@@ -19,3 +19,17 @@ export async function removeUnusedPhotos(
     // Without knowing what is in use, keeping everything is the safe choice.
   }
 }
+
+const SWEEP = 'photoSweep';
+
+/** Removes what a crash left behind. It takes longer with every photo, so no screen waits for it. */
+export function sweepPhotos(app: Runtime) {
+  return app.jobs.run({ key: SWEEP }, async signal => {
+    const photos = await app.services.files.list('photos');
+    const paths = photos.map(photo => photo.path);
+    if (!signal.aborted) await removeUnusedPhotos(app, paths);
+  });
+}
+
+/** Await this before adding to `photos`: until its row is committed, a file looks orphaned. */
+export const stopPhotoSweep = (app: Runtime) => app.jobs.cancel(SWEEP);

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { launch } from '../actions/launch';
+import { sweepPhotos } from '../actions/photoFiles';
 import type { Runtime } from '../actions/runtime';
 import { failureReason, type FailureReason } from '../domain/failure';
 
@@ -9,6 +10,7 @@ export function useLaunch(app: Runtime, onReady?: (app: Runtime) => void) {
 
   const finish = useEffectEvent(() => {
     setReady(true);
+    void sweepPhotos(app);
     onReady?.(app);
   });
 

@@ -1,5 +1,6 @@
 import { samplePhotoQuestion, storeSamples } from '../../../dev/samples';
 import { launchTestApp } from '../../../dev/testing/launchTestApp';
+import { stopPhotoSweep, sweepPhotos } from '../photoFiles';
 import { changeSettings, SETTINGS_KEY } from '../settings';
 
 async function phoneWithLeftovers() {
@@ -33,6 +34,20 @@ test('launch sweeps no photo when it cannot read which are in use', async () => 
       : read(sql, args);
   await launchTestApp(services);
   expect(await services.files.list('photos')).toHaveLength(3);
+});
+
+test('a photo that arrives while the sweep is still listing is kept', async () => {
+  const { app, services } = await launchTestApp();
+  const { list } = services.files;
+  services.files.list = folder =>
+    new Promise(resolve => setTimeout(() => resolve(list(folder))));
+  const swept = sweepPhotos(app);
+
+  await stopPhotoSweep(app);
+  await services.files.write('photos/new.jpg', new Uint8Array(1));
+  await swept;
+
+  expect(services.files.contents.has('photos/new.jpg')).toBe(true);
 });
 
 test('one unreadable setting costs no other', async () => {
