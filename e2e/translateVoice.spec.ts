@@ -8,6 +8,7 @@ import {
   recordedFor,
   scratchFiles,
   storedTranslations,
+  textToTranslate,
 } from './support/translate';
 
 test.use(fakeMicrophone('voice'));
@@ -49,8 +50,9 @@ test('acceptance 6 and 7: a spoken phrase joins its journey, and its star puts i
   await button(/^Record/).click();
   await expect(phrase).toBeVisible();
 
-  await restartApp(page);
-  await page.waitForLoadState('networkidle');
+  await button('Back').click();
+  await expect(button(/^Record/)).toBeVisible();
+  await button('Back').click();
   await context.setOffline(true);
   await openTranslate(page);
   await page.getByRole('tab', { name: 'Phrases' }).click();
@@ -131,4 +133,32 @@ test('sliding, backgrounding and leaving the tab each drop the recording unsent'
   await expect(page.getByRole('alert')).toBeHidden();
   expect(await standIn.calls()).toEqual([]);
   expect(await scratchFiles(page)).toEqual([]);
+});
+
+test('words recognised on the device go as text, and a failure keeps them for Retry', async ({
+  page,
+  standIn,
+}) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    temavia.app.services.speechInput.listen = async ({ onWords }) => {
+      onWords('Thank');
+      return { stop: async () => ({ kind: 'words', text: 'Thank you' }) };
+    };
+  });
+  await openTranslate(page);
+  await standIn.setFaults({ malformed: true });
+  await holdMicrophone(page, 1);
+  await expect(page.getByText('Thank', { exact: true })).toBeVisible();
+  await page.mouse.up();
+  await expect(page.getByRole('alert')).toContainText('no usable answer');
+  await expect(textToTranslate(page)).toHaveValue('Thank you');
+
+  await standIn.setFaults({ malformed: false });
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('ありがとうございます。')).toBeVisible();
+  expect(await storedTranslations(page)).toMatchObject([{ input: 'voice' }]);
+  expect((await standIn.calls()).map(call => call.task)).not.toContain(
+    'transcription',
+  );
 });

@@ -7,9 +7,9 @@ import { pickVoice, type SpeechOutput } from '../speechOutput';
 let reading: Latch | undefined;
 
 async function voiceOptions(lang: Language) {
+  // Patched to list only installed voices that need no network.
   const voices = await Speech.getAvailableVoices(lang);
-  const local = voices.filter(({ name }) => !name.endsWith('-network'));
-  const voice = pickVoice(local, ({ language }) => language, lang);
+  const voice = pickVoice(voices, ({ language }) => language, lang);
   // iOS lists novelty voices too, so there the system picks its usual one for the language.
   return (
     voice && {

@@ -31,10 +31,9 @@ function phoneWith(os, voices: Record<string, string>) {
   );
 }
 
-it('names a local voice on Android', async () => {
+it('names a listed voice on Android, and no Cantonese one for Chinese', async () => {
   phoneWith('android', {
     'yue-hk-x-jar-local': 'zh-HK',
-    'cmn-cn-x-ccc-network': 'zh-CN',
     'cmn-tw-x-ctc-local': 'zh-TW',
   });
   const spoken = nativeSpeechOutput.speak('您好', 'zh');

@@ -22,6 +22,8 @@ interface Props {
 }
 
 const SHORT_PHRASE_CHARACTERS = 40;
+/** In the largest type, a word this long would break across lines. */
+const LONG_WORD = /[a-zß-ÿœ]{11}/i;
 
 /** A translation in type that can be read across a desk. */
 export function FullScreenPhrase({ turn, readAloud, onClose }: Props) {
@@ -29,7 +31,9 @@ export function FullScreenPhrase({ turn, readAloud, onClose }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const [flipped, setFlipped] = useState(false);
-  const isShort = countCharacters(turn.targetText) <= SHORT_PHRASE_CHARACTERS;
+  const isShort =
+    countCharacters(turn.targetText) <= SHORT_PHRASE_CHARACTERS &&
+    !LONG_WORD.test(turn.targetText);
 
   return (
     usePopupTurn() && (

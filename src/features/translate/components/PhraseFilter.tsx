@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { TextGrowthLimit } from '../../../components/ui/AppText';
 import { Pill } from '../../../components/ui/Pill';
 import { useJourneyHeadlines } from '../../../hooks/useFiling';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { SPACE } from '../../../theme/tokens';
+import { BAR_TEXT_GROWTH } from '../../../theme/typography';
 
 /** A journey's id, null for Unfiled, or undefined for every phrase. */
 type Choice = string | null | undefined;
@@ -31,21 +33,23 @@ export function PhraseFilter({ selected, onSelect }: Props) {
 
   return (
     <View role="radiogroup" aria-label={t('translate.phrases.filter')}>
-      <FlatList
-        horizontal
-        data={choices}
-        keyExtractor={({ id }) => String(id)}
-        showsHorizontalScrollIndicator={false}
-        windowSize={5}
-        contentContainerStyle={styles.pills}
-        renderItem={({ item: { id, label } }) => (
-          <Pill
-            label={label}
-            selected={id === selected}
-            onPress={() => onSelect(id)}
-          />
-        )}
-      />
+      <TextGrowthLimit value={BAR_TEXT_GROWTH}>
+        <FlatList
+          horizontal
+          data={choices}
+          keyExtractor={({ id }) => String(id)}
+          showsHorizontalScrollIndicator={false}
+          windowSize={5}
+          contentContainerStyle={styles.pills}
+          renderItem={({ item: { id, label } }) => (
+            <Pill
+              label={label}
+              selected={id === selected}
+              onPress={() => onSelect(id)}
+            />
+          )}
+        />
+      </TextGrowthLimit>
     </View>
   );
 }

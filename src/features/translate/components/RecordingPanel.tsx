@@ -73,9 +73,6 @@ export function RecordingPanel({ recording, onCancel }: Props) {
           onPress={onCancel}
         />
       )}
-      <View
-        style={[styles.progress, { width: `${(elapsed / LIMIT_MS) * 100}%` }]}
-      />
     </View>
   );
 }
@@ -97,11 +94,4 @@ const useStyles = themedStyles(colors => ({
   slide: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACE.xs },
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.red },
   digits: { fontVariant: ['tabular-nums'] },
-  progress: {
-    position: 'absolute',
-    left: 0,
-    bottom: 0,
-    height: 3,
-    backgroundColor: colors.red,
-  },
 }));

@@ -29,9 +29,6 @@ interface Props extends Pick<TurnDetailsProps, 'onMore'> {
   status?: ReactNode;
 }
 
-/** Leaves the end of the turn before in sight. */
-const CONTEXT_ABOVE = 36;
-
 export function Thread({
   turns,
   featuredId,
@@ -51,18 +48,20 @@ export function Thread({
     setOpenId(featuredId);
   }
 
+  const scrollTo = (y: number) =>
+    scroller.current?.scrollTo({
+      y: Math.max(0, y - SPACE.xs),
+      animated: false,
+    });
+
   // Each happens once: opening another turn moves these too, and must not scroll.
   function revealTurn(id: string, { y }: LayoutRectangle) {
     if (id !== featuredId || id === revealed.current.id) return;
     revealed.current.id = id;
-    scroller.current?.scrollTo({
-      y: Math.max(0, y - CONTEXT_ABOVE),
-      animated: false,
-    });
+    scrollTo(y);
   }
-  function revealStatus({ height }: LayoutRectangle) {
-    if (height > 0 && height !== revealed.current.statusHeight)
-      scroller.current?.scrollToEnd({ animated: false });
+  function revealStatus({ y, height }: LayoutRectangle) {
+    if (height > 0 && height !== revealed.current.statusHeight) scrollTo(y);
     revealed.current.statusHeight = height;
   }
 
