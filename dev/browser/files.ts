@@ -92,12 +92,20 @@ export const browserFiles: FileStore = {
   },
 
   async list(folder) {
+    await Promise.all(
+      [...appenders.keys()]
+        .filter(path => splitPath(path).folder === folder)
+        .map(finishAppending),
+    );
     const files = [];
-    for await (const name of (await openFolder(folder)).keys()) {
-      const path = `${folder}/${name}`;
-      files.push({ path, bytes: (await openFile(path)).size });
-    }
-    return files;
+    for await (const entry of (await openFolder(folder)).values())
+      if (entry instanceof FileSystemFileHandle) files.push(entry);
+    return Promise.all(
+      files.map(async file => ({
+        path: `${folder}/${file.name}`,
+        bytes: (await file.getFile()).size,
+      })),
+    );
   },
 
   async clear(folder) {

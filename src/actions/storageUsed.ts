@@ -1,4 +1,4 @@
-import { totalBytes } from '../domain/bytes';
+import { shownTotal, totalBytes } from '../domain/bytes';
 import { throwStorageFailure } from '../domain/failure';
 import { readContentBytes } from '../storage/libraryRows';
 import type { Runtime } from './runtime';
@@ -10,7 +10,7 @@ export async function readStorageUsed({ db, services }: Runtime) {
     readContentBytes(db),
   ]);
   const photos = totalBytes(photoFiles);
-  return { photos, rest, total: photos + rest };
+  return { photos, rest, total: shownTotal([photos, rest]) };
 }
 
 export type StorageUsed = Awaited<ReturnType<typeof readStorageUsed>>;

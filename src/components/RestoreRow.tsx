@@ -54,14 +54,14 @@ export function RestoreRow() {
       t('settings.restore.running'),
       onProgress => restore(app, picked, onProgress),
     );
-    if (outcome.ok) await tell(success(outcome.value, t));
+    if (outcome.ok) tell(success(outcome.value, t));
     else if ('problem' in outcome)
-      await tellFailure(
+      tellFailure(
         t(`settings.restore.problem.${outcome.problem}`),
         ...(outcome.problem === 'oversized' ? [backupLimitsSentence(t)] : []),
       );
     else if (outcome.failure)
-      await tellFailure(t(`common.failure.${outcome.failure}`));
+      tellFailure(t(`common.failure.${outcome.failure}`));
   });
 
   return (

@@ -29,7 +29,7 @@ test('storage used counts photos and text by their bytes, and no leftovers', asy
   const before = await readStorageUsed(app);
   expect(before.photos).toBe(3 * (1200 + 320));
   await app.db.write([{ sql: "UPDATE reports SET summary = summary || '水'" }]);
-  expect((await readStorageUsed(app)).total).toBe(before.total + 2 * 3);
+  expect((await readStorageUsed(app)).rest).toBe(before.rest + 2 * 3);
 });
 
 test.each([

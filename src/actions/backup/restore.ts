@@ -16,6 +16,7 @@ import type { ZipSource } from '../../storage/backup/zipDirectory';
 import { readLibraryRows } from '../../storage/libraryRows';
 import type { TableName } from '../../storage/tables';
 import { routeJobKey } from '../generation';
+import { stopPhotoSweep } from '../photoFiles';
 import type { Runtime } from '../runtime';
 import { discardFiles, runBackupJob, type OnProgress } from './backupJob';
 
@@ -96,6 +97,7 @@ export function restore(
 ) {
   const { files } = app.services;
   return runBackupJob(app, onProgress, async (pacer): Promise<RestoreTally> => {
+    await stopPhotoSweep(app);
     const arriving = new Set<string>();
     try {
       const { library, photos } = await readBackup(

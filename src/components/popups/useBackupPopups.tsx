@@ -8,18 +8,22 @@ import { OutcomePopup, type Outcome } from './OutcomePopup';
 import { ProgressPopup } from './ProgressPopup';
 
 type Content = Outcome | { title: string; work: Promise<unknown> };
+type Shown = Content & { id: number; onGone: () => void };
 
-/** Each call resolves once its popup has left the screen, so a share sheet may follow. */
+let lastId = 0;
+
 export function useBackupPopups() {
   const { jobs } = useRuntime();
-  const [shown, setShown] = useState<Content & { onGone: () => void }>();
+  const [shown, setShown] = useState<Shown>();
   const [share, setShare] = useState(0);
 
   async function show(content: Content) {
-    await new Promise<void>(onGone => setShown({ ...content, onGone }));
-    setShown(undefined);
+    const id = ++lastId;
+    await new Promise<void>(onGone => setShown({ ...content, id, onGone }));
+    setShown(current => (current?.id === id ? undefined : current));
   }
 
+  /** Resolves once the popup has left the screen, so a share sheet may follow. */
   async function withProgress<T>(
     title: string,
     start: (onProgress: OnProgress) => Promise<T>,
@@ -33,13 +37,18 @@ export function useBackupPopups() {
   const cancel = () => jobs.cancel(BACKUP_JOB_KEY);
   return {
     withProgress,
-    tell: (outcome: Outcome) => show(outcome),
+    tell: (outcome: Outcome) => void show(outcome),
     popup:
       shown &&
       ('work' in shown ? (
-        <ProgressPopup {...shown} share={share} onCancel={cancel} />
+        <ProgressPopup
+          key={shown.id}
+          {...shown}
+          share={share}
+          onCancel={cancel}
+        />
       ) : (
-        <OutcomePopup {...shown} />
+        <OutcomePopup key={shown.id} {...shown} />
       )),
   };
 }

@@ -25,12 +25,9 @@ export function BackupRow({ libraryIsEmpty }: { libraryIsEmpty: boolean }) {
     if (outcome.ok)
       await app.services.shareSheet.shareFile(outcome.value, BACKUP_MIME_TYPE);
     else if ('problem' in outcome)
-      await tellFailure(
-        t('settings.backup.oversized'),
-        backupLimitsSentence(t),
-      );
+      tellFailure(t('settings.backup.oversized'), backupLimitsSentence(t));
     else if (outcome.failure)
-      await tellFailure(t(`common.failure.${outcome.failure}`));
+      tellFailure(t(`common.failure.${outcome.failure}`));
   });
 
   return (

@@ -21,7 +21,7 @@ export const settings = {
     empty: 'Es gibt noch nichts zu sichern.',
     failed: 'Sichern nicht möglich',
     oversized:
-      'Deine Bibliothek ist zu groß für eine Sicherung. Exportiere und lösche ein paar Reisen und versuche es dann erneut.',
+      'Deine Bibliothek ist zu groß für eine Sicherung. Exportiere und lösche ein paar Reisen und versuch es dann erneut.',
     limits:
       'Eine Sicherung fasst bis zu {{total}}, davon höchstens {{rows}} Text und {{entry}} pro Foto.',
   },
@@ -53,9 +53,9 @@ export const settings = {
       truncated:
         'Das Ende dieser Datei fehlt. Lade sie noch einmal herunter oder kopiere sie erneut.',
       damaged:
-        'Diese Sicherung ist beschädigt. Versuche es mit einer anderen Kopie.',
+        'Diese Sicherung ist beschädigt. Versuch es mit einer anderen Kopie.',
       newer:
-        'Diese Sicherung stammt aus einer neueren Version von Temavia. Aktualisiere die App und versuche es erneut.',
+        'Diese Sicherung stammt aus einer neueren Version von Temavia. Aktualisiere die App und versuch es erneut.',
       unsafePath:
         'Diese Datei nennt einen Pfad außerhalb der Sicherung und lässt sich nicht gefahrlos öffnen.',
       oversized: 'Diese Datei ist zu groß.',
@@ -155,7 +155,7 @@ export const settings = {
       },
       textReader: {
         name: 'Google ML Kit',
-        role: 'Liest den Text in deinen Fotos auf dem Handy und sendet beides nicht. Die eine Ausnahme: Es kann von sich aus Nutzungsdaten an Google senden. Unter Android blockieren wir das. Unter iOS lässt es sich nicht abschalten.',
+        role: 'Liest den Text in deinen Fotos auf dem Handy und sendet beides nicht. Die eine Ausnahme: Es kann von sich aus Nutzungsdaten an Google senden. Unter Android lassen wir den Teil weg, der sie hochlädt. Unter iOS lässt es sich nicht abschalten.',
       },
     },
   },
@@ -167,9 +167,9 @@ export const settings = {
     places: 'Ortsdaten',
     font: 'Schrift',
     credits: {
-      geoNames: 'Städte und Orte, gefiltert und aufbereitet. CC BY 4.0.',
-      openStreetMap: '© OpenStreetMap-Mitwirkende. Open Database License.',
-      pretendard: '© Kil Hyung-jin. SIL Open Font License 1.1.',
+      geoNames: 'Städte und Orte, gefiltert und aufbereitet\nCC BY 4.0',
+      openStreetMap: '© OpenStreetMap-Mitwirkende\nOpen Database License',
+      pretendard: '© Kil Hyung-jin\nSIL Open Font License 1.1',
     },
   },
   understood: 'OK',

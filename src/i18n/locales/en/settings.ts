@@ -152,7 +152,7 @@ export const settings = {
       },
       textReader: {
         name: 'Google ML Kit',
-        role: "Reads the text in your photos on this phone, and sends neither. It is the one exception: it can send usage metrics to Google by itself. We block these on Android. On iOS they can't be switched off.",
+        role: "Reads the text in your photos on this phone, and sends neither. It is the one exception: it can send usage metrics to Google by itself. On Android, we leave out the part that uploads them. On iOS they can't be switched off.",
       },
     },
   },
@@ -164,9 +164,9 @@ export const settings = {
     places: 'Place data',
     font: 'Font',
     credits: {
-      geoNames: 'Cities and places, filtered and reformatted. CC BY 4.0.',
-      openStreetMap: '© OpenStreetMap contributors. Open Database License.',
-      pretendard: '© Kil Hyung-jin. SIL Open Font License 1.1.',
+      geoNames: 'Cities and places, filtered and reformatted\nCC BY 4.0',
+      openStreetMap: '© OpenStreetMap contributors\nOpen Database License',
+      pretendard: '© Kil Hyung-jin\nSIL Open Font License 1.1',
     },
   },
   understood: 'OK',

@@ -158,7 +158,7 @@ export const settings = {
       },
       textReader: {
         name: 'Google ML Kit',
-        role: 'Il lit le texte de vos photos sur ce téléphone, sans envoyer ni l’un ni les autres. Seule exception : il peut envoyer de lui-même des mesures d’usage à Google. Nous les bloquons sur Android. Sur iOS, elles ne peuvent pas être désactivées.',
+        role: 'Il lit le texte de vos photos sur ce téléphone, sans envoyer ni l’un ni les autres. Seule exception : il peut envoyer de lui-même des mesures d’usage à Google. Sur Android, nous retirons le composant qui les envoie. Sur iOS, elles ne peuvent pas être désactivées.',
       },
     },
   },
@@ -170,10 +170,10 @@ export const settings = {
     places: 'Données de lieux',
     font: 'Police',
     credits: {
-      geoNames: 'Villes et lieux, filtrés et reformatés. CC BY 4.0.',
+      geoNames: 'Villes et lieux, filtrés et reformatés\nCC BY 4.0',
       openStreetMap:
-        '© les contributeurs d’OpenStreetMap. Open Database License.',
-      pretendard: '© Kil Hyung-jin. SIL Open Font License 1.1.',
+        '© les contributeurs d’OpenStreetMap\nOpen Database License',
+      pretendard: '© Kil Hyung-jin\nSIL Open Font License 1.1',
     },
   },
   understood: 'OK',

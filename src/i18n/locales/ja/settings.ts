@@ -150,7 +150,7 @@ export const settings = {
       },
       textReader: {
         name: 'Google ML Kit',
-        role: '写真の文字を端末上で読み取ります。写真も文字も送信しません。唯一の例外として、利用状況の統計を自動でGoogleに送ることがあります。Androidではブロックしていますが、iOSではオフにできません。',
+        role: '写真の文字を端末上で読み取ります。写真も文字も送信しません。唯一の例外として、利用状況の統計を自動でGoogleに送ることがあります。Androidでは送信する部分を取り除いていますが、iOSではオフにできません。',
       },
     },
   },
@@ -162,9 +162,9 @@ export const settings = {
     places: '場所のデータ',
     font: 'フォント',
     credits: {
-      geoNames: '都市と場所（抽出・整形して使用）。CC BY 4.0。',
-      openStreetMap: '© OpenStreetMap contributors。Open Database License。',
-      pretendard: '© Kil Hyung-jin。SIL Open Font License 1.1。',
+      geoNames: '都市と場所（抽出・整形して使用）\nCC BY 4.0',
+      openStreetMap: '© OpenStreetMap contributors\nOpen Database License',
+      pretendard: '© Kil Hyung-jin\nSIL Open Font License 1.1',
     },
   },
   understood: 'OK',

@@ -149,7 +149,7 @@ export const settings = {
       },
       textReader: {
         name: 'Google ML Kit',
-        role: '사진 속 글자를 휴대폰에서 읽으며 사진과 글자는 보내지 않습니다. 유일한 예외로, 사용 통계를 스스로 Google에 보낼 수 있습니다. Android에서는 차단하지만 iOS에서는 끌 수 없습니다.',
+        role: '사진 속 글자를 휴대폰에서 읽으며 사진과 글자는 보내지 않습니다. 유일한 예외로, 사용 통계를 스스로 Google에 보낼 수 있습니다. Android에서는 전송 기능을 제거했지만 iOS에서는 끌 수 없습니다.',
       },
     },
   },
@@ -161,9 +161,9 @@ export const settings = {
     places: '장소 데이터',
     font: '글꼴',
     credits: {
-      geoNames: '도시와 장소(선별 및 가공). CC BY 4.0.',
-      openStreetMap: '© OpenStreetMap 기여자. Open Database License.',
-      pretendard: '© 길형진. SIL Open Font License 1.1.',
+      geoNames: '도시와 장소(선별 및 가공)\nCC BY 4.0',
+      openStreetMap: '© OpenStreetMap 기여자\nOpen Database License',
+      pretendard: '© 길형진\nSIL Open Font License 1.1',
     },
   },
   understood: '확인',

@@ -142,7 +142,7 @@ export const settings = {
       },
       textReader: {
         name: 'Google ML Kit',
-        role: '在手机上识别照片中的文字，照片和文字都不会发送。它是唯一的例外：可能自行向 Google 发送使用统计。我们在 Android 上已将其屏蔽，在 iOS 上则无法关闭。',
+        role: '在手机上识别照片中的文字，照片和文字都不会发送。它是唯一的例外：可能自行向 Google 发送使用统计。我们在 Android 上已移除其上传组件，在 iOS 上则无法关闭。',
       },
     },
   },
@@ -154,9 +154,9 @@ export const settings = {
     places: '地点数据',
     font: '字体',
     credits: {
-      geoNames: '城市和地点，经过筛选和格式转换。CC BY 4.0。',
-      openStreetMap: '© OpenStreetMap 贡献者。Open Database License。',
-      pretendard: '© Kil Hyung-jin。SIL Open Font License 1.1。',
+      geoNames: '城市和地点，经过筛选和格式转换\nCC BY 4.0',
+      openStreetMap: '© OpenStreetMap 贡献者\nOpen Database License',
+      pretendard: '© Kil Hyung-jin\nSIL Open Font License 1.1',
     },
   },
   understood: '好',
