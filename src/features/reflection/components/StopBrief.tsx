@@ -24,7 +24,7 @@ export function StopBrief({ stop, lang }: { stop: Stop; lang?: Language }) {
       )}
       {stop.questions.length > 0 && (
         <Block style={styles.questions}>
-          <AppText variant="label">{t('reflection.questions')}</AppText>
+          <AppText variant="label">{t('route.stop.questions')}</AppText>
           {stop.questions.map((question, index) => (
             <AppText key={index} variant="small" lang={lang}>
               {question}

@@ -7,7 +7,6 @@ export const reflection = {
     reflection: 'Schreib in deinen eigenen Worten …',
     note: 'Was ist dir aufgefallen?',
   },
-  questions: 'Fragen zum Nachdenken',
   mark: {
     saving: 'Speichert …',
     saved: 'Gespeichert',

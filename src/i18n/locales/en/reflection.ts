@@ -7,7 +7,6 @@ export const reflection = {
     reflection: 'Write in your own words…',
     note: 'What did you notice?',
   },
-  questions: 'Questions to consider',
   mark: {
     saving: 'Saving…',
     saved: 'Saved',

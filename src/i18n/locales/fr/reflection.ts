@@ -7,7 +7,6 @@ export const reflection = {
     reflection: 'Écrivez avec vos propres mots…',
     note: 'Qu’avez-vous remarqué ?',
   },
-  questions: 'Questions à se poser',
   mark: {
     saving: 'En cours…',
     saved: 'Enregistré',

@@ -7,7 +7,6 @@ export const reflection = {
     reflection: '自分の言葉で書いてみましょう…',
     note: 'どんなことに気づきましたか？',
   },
-  questions: '考えたい問い',
   mark: {
     saving: '保存中…',
     saved: '保存済み',

@@ -7,7 +7,6 @@ export const reflection = {
     reflection: '자신의 말로 적어 보세요…',
     note: '무엇을 발견했나요?',
   },
-  questions: '생각해 볼 질문',
   mark: {
     saving: '저장 중…',
     saved: '저장됨',

@@ -7,7 +7,6 @@ export const reflection = {
     reflection: '用你自己的话写下来…',
     note: '你注意到了什么？',
   },
-  questions: '思考问题',
   mark: {
     saving: '保存中…',
     saved: '已保存',
