@@ -16,16 +16,6 @@ export function boxAround({ lat, lon }: Point, halfSideKm: number): Bbox {
   ];
 }
 
-export function widened([west, south, east, north]: Bbox, km: number): Bbox {
-  const margin = km / KM_PER_DEGREE;
-  return [
-    Math.max(-180, west - margin),
-    south - margin,
-    Math.min(180, east + margin),
-    north + margin,
-  ];
-}
-
 export const cityRadiusKm = (population: number) =>
   Math.min(35, Math.max(6, 0.5 * population ** 0.25));
 

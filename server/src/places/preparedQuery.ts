@@ -6,7 +6,8 @@ import type pg from 'pg';
  */
 export const opaque = (parameter: string) => `(SELECT ${parameter})`;
 
-export const KEY_IS_LISTED = `key = ANY(${opaque('$1::text[]')}::text[])`;
+export const keyIsIn = (parameter: string) =>
+  `key = ANY(${opaque(`${parameter}::text[]`)}::text[])`;
 
 export function preparedQuery<
   Row extends pg.QueryResultRow,

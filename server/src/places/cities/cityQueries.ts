@@ -1,5 +1,5 @@
 import type { Language } from '@temavia/contract';
-import { KEY_IS_LISTED, opaque, preparedQuery } from '../preparedQuery';
+import { keyIsIn, opaque, preparedQuery } from '../preparedQuery';
 import type { NamesByLanguage } from './scriptNames';
 
 /** Names with a language tag, the preferred first. */
@@ -78,7 +78,7 @@ export const citiesStartingWith = preparedQuery<
 export const citiesNamed = preparedQuery<CityHit, [keys: string[]]>(
   'cities-named',
   describeHits(`
-    SELECT * FROM city_keys WHERE ${KEY_IS_LISTED} ORDER BY weight DESC LIMIT 300`),
+    SELECT * FROM city_keys WHERE ${keyIsIn('$1')} ORDER BY weight DESC LIMIT 300`),
 );
 
 export const largeCityKeys = preparedQuery<{ key: string }, [prefix: string]>(

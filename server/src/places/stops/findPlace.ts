@@ -3,11 +3,21 @@ import type pg from 'pg';
 import { boxAround } from '../boxes';
 import { choosePlace, type Evidence } from './choosePlace';
 import { keysOf } from './placeKeys';
-import { placesNamed, type PlaceHit } from './placeQueries';
+import {
+  placesAndTownsNamed,
+  placesNamed,
+  type PlaceHit,
+} from './placeQueries';
 import { asGiven, type Reading } from './reading';
 import { readingsOf } from './readings';
-import { surroundingsOf } from './surroundings';
-import { hasRole, termsOf, textOf, type Term } from './terms';
+import { mentionsIn, surroundingsOf, type Surroundings } from './surroundings';
+import { termsOf, textOf, type Term } from './terms';
+
+interface Probe {
+  key: string;
+  reading: Reading;
+  nameIndex: number;
+}
 
 const PLACE_HALF_SIDE_KM = 0.25;
 
@@ -20,56 +30,51 @@ const isNearEnough = (hit: PlaceHit, { near }: Reading) =>
   near.length === 0 ||
   near.some(locality => distanceKm(locality, hit) <= locality.radiusKm);
 
-async function gatherEvidence(
-  pool: pg.Pool,
-  bbox: Bbox,
-  readingsByName: Reading[][],
-): Promise<Evidence[]> {
-  const probes = readingsByName.flatMap((readings, nameIndex) =>
-    readings.flatMap(reading =>
-      keysOf(reading.words).map(key => ({ key, reading, nameIndex })),
+const probesFor = (names: string[], read: (name: string) => Reading[]) =>
+  names.flatMap((name, nameIndex) =>
+    read(name).flatMap(reading =>
+      keysOf(reading.words).map((key): Probe => ({ key, reading, nameIndex })),
     ),
   );
-  const hits = await placesNamed(
-    pool,
-    probes.map(({ key }) => key),
-    bbox,
-  );
-  return hits.flatMap(hit => {
-    const spelled = letters(termsOf(hit.spelling));
-    return probes
+
+function weigh(probes: Probe[], hits: PlaceHit[], around: Surroundings) {
+  // The city's own name is no stop, whatever else in the box bears it.
+  const isTheCity = ({ words }: Reading) =>
+    around.locate(words).some(locality => locality === around.city);
+  return probes.flatMap(({ key, reading, nameIndex }) =>
+    hits
       .filter(
-        ({ key, reading }) => key === hit.key && isNearEnough(hit, reading),
+        hit =>
+          hit.key === key && isNearEnough(hit, reading) && !isTheCity(reading),
       )
-      .map(({ reading, nameIndex }) => ({
+      .map((hit): Evidence => ({
         hit,
         nameIndex,
         departure: reading.departure,
-        isLiteral: spelled === letters(reading.words),
-      }));
-  });
+        isLiteral: letters(termsOf(hit.spelling)) === letters(reading.words),
+      })),
+  );
 }
 
+/** One query finds the names as given and the localities in them. Most stops need no second. */
 async function evidenceFor(pool: pg.Pool, names: string[], bbox: Bbox) {
-  // Most stops are found as given. A name without a type may be the city's own,
-  // which only the surroundings can tell.
-  const given = names.map(asGiven);
-  if (given.every(({ words }) => hasRole(words, 'type'))) {
-    const evidence = await gatherEvidence(
-      pool,
-      bbox,
-      given.map(reading => [reading]),
-    );
-    if (evidence.length > 0) return evidence;
-  }
-  const around = await surroundingsOf(pool, bbox, names.filter(isShort));
-  return gatherEvidence(
-    pool,
-    bbox,
-    names.map(name =>
-      isShort(name) ? readingsOf(name, around) : [asGiven(name)],
-    ),
-  );
+  const given = probesFor(names, name => [asGiven(name)]);
+  const short = names.filter(isShort);
+  const mentions = short.flatMap(mentionsIn);
+  const nearby = await placesAndTownsNamed(pool, bbox, {
+    places: [
+      ...given.map(({ key }) => key),
+      ...mentions.flatMap(({ asDistrict }) => asDistrict),
+    ],
+    towns: mentions.map(({ asTown }) => asTown),
+  });
+  const around = surroundingsOf(mentions, nearby);
+  const evidence = weigh(given, nearby.places, around);
+  if (evidence.length > 0) return evidence;
+
+  const reworded = probesFor(short, name => readingsOf(name, around));
+  const keys = reworded.map(({ key }) => key);
+  return weigh(reworded, await placesNamed(pool, bbox, keys), around);
 }
 
 export async function findPlace(

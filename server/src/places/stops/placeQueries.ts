@@ -1,7 +1,7 @@
 import type { Bbox, Point } from '@temavia/contract';
 import type pg from 'pg';
 import type { NamesByLanguage } from '../cities/scriptNames';
-import { KEY_IS_LISTED, opaque, preparedQuery } from '../preparedQuery';
+import { keyIsIn, opaque, preparedQuery } from '../preparedQuery';
 
 export interface PlaceHit extends Point {
   key: string;
@@ -23,16 +23,27 @@ export interface TownHit extends Point {
   countryCode: string;
 }
 
+export interface Nearby {
+  places: PlaceHit[];
+  towns: TownHit[];
+}
+
 const [WEST, SOUTH, EAST, NORTH] = [2, 3, 4, 5].map(n =>
   opaque(`$${n}::float8`),
 );
-const IN_BOX = `lat BETWEEN ${SOUTH} AND ${NORTH} AND lon BETWEEN ${WEST} AND ${EAST}`;
 const OFF_CENTRE = `abs(2 * lat - ${SOUTH} - ${NORTH}) + abs(2 * lon - ${WEST} - ${EAST}) > 0.002`;
+
+const inBox = (marginDegrees: number) => `
+  lat BETWEEN ${SOUTH} - ${marginDegrees} AND ${NORTH} + ${marginDegrees} AND
+  lon BETWEEN ${WEST} - ${marginDegrees} AND ${EAST} + ${marginDegrees}`;
+
+/** A town whose centre lies just outside the box still reaches into it. */
+const IN_OUTSKIRTS = inBox(0.1);
 
 const PLACES = `
   SELECT key, name, coalesce(alias, name) AS spelling, lat, lon, rank,
     source_id AS "sourceId"
-  FROM place_keys WHERE ${KEY_IS_LISTED} AND ${IN_BOX}
+  FROM place_keys WHERE ${keyIsIn('$1')} AND ${inBox(0)}
   ORDER BY rank DESC, lat, lon LIMIT 500`;
 
 const TOWNS = `
@@ -41,13 +52,29 @@ const TOWNS = `
     ARRAY(SELECT name FROM translations WHERE geoname_id = town.geoname_id
       ORDER BY preference DESC LIMIT 12) AS translations
   FROM (
-    (SELECT NULL AS key, * FROM cities WHERE ${IN_BOX}
+    (SELECT NULL AS key, * FROM cities WHERE ${IN_OUTSKIRTS}
       ORDER BY ${OFF_CENTRE}, prominence DESC LIMIT 1)
     UNION ALL
     SELECT key, city.* FROM city_keys CROSS JOIN LATERAL (
       SELECT * FROM cities WHERE geoname_id = city_keys.geoname_id LIMIT 1) city
-    WHERE ${KEY_IS_LISTED} AND ${IN_BOX}
+    WHERE ${keyIsIn('$6')} AND ${IN_OUTSKIRTS}
   ) town`;
+
+const asJson = (rows: string) =>
+  `(SELECT coalesce(json_agg(hit), '[]') FROM (${rows}) hit)`;
+
+const queryPlaces = preparedQuery<PlaceHit, [string[], ...Bbox]>(
+  'places',
+  PLACES,
+);
+
+const queryPlacesAndTowns = preparedQuery<
+  Nearby,
+  [string[], ...Bbox, string[]]
+>(
+  'places-and-towns',
+  `SELECT ${asJson(PLACES)} AS places, ${asJson(TOWNS)} AS towns`,
+);
 
 /** A box across the antimeridian is searched as its two halves. */
 function halves([west, south, east, north]: Bbox): Bbox[] {
@@ -59,17 +86,33 @@ function halves([west, south, east, north]: Bbox): Bbox[] {
       ];
 }
 
-function boxQuery<Hit extends Point>(name: string, text: string) {
-  const query = preparedQuery<Hit, [string[], ...Bbox]>(name, text);
-  return async (pool: pg.Pool, keys: string[], bbox: Bbox): Promise<Hit[]> => {
-    const hits = await Promise.all(
-      halves(bbox).map(half => query(pool, [...new Set(keys)], ...half)),
-    );
-    return hits.flat();
-  };
+const distinct = (keys: string[]) => [...new Set(keys)];
+
+export async function placesNamed(pool: pg.Pool, bbox: Bbox, keys: string[]) {
+  const hits = await Promise.all(
+    halves(bbox).map(half => queryPlaces(pool, distinct(keys), ...half)),
+  );
+  return hits.flat();
 }
 
-export const placesNamed = boxQuery<PlaceHit>('places-named', PLACES);
-
-/** The box's own city (the one at its centre, or else its largest), and the towns in it with these keys. */
-export const townsNamed = boxQuery<TownHit>('towns-named', TOWNS);
+/** The towns include the box's own city: the one at its centre, or else its largest. */
+export async function placesAndTownsNamed(
+  pool: pg.Pool,
+  bbox: Bbox,
+  keys: Record<keyof Nearby, string[]>,
+): Promise<Nearby> {
+  const parts = await Promise.all(
+    halves(bbox).map(half =>
+      queryPlacesAndTowns(
+        pool,
+        distinct(keys.places),
+        ...half,
+        distinct(keys.towns),
+      ),
+    ),
+  );
+  return {
+    places: parts.flat().flatMap(({ places }) => places),
+    towns: parts.flat().flatMap(({ towns }) => towns),
+  };
+}

@@ -8,7 +8,7 @@ import {
 import { isCommonplace, isDistinctive, splitName } from './placeKeys';
 import { asGiven, reworded, type Reading, type Rule } from './reading';
 import type { Surroundings } from './surroundings';
-import { hasRole, termsOf, type Term } from './terms';
+import { hasRole, termsOf } from './terms';
 import {
   withEndingRespelled,
   withOptionalWord,
@@ -69,8 +69,6 @@ function partsOf(name: string, around: Surroundings): Reading[] {
 }
 
 export function readingsOf(name: string, around: Surroundings): Reading[] {
-  const isTheCityItself = (words: Term[]) =>
-    around.locate(words).some(locality => locality === around.city);
   return STAGES.reduce(
     (readings, rules) =>
       readings.flatMap(from => [
@@ -78,5 +76,5 @@ export function readingsOf(name: string, around: Surroundings): Reading[] {
         ...rules.flatMap(rule => rule(from, around)),
       ]),
     partsOf(name, around),
-  ).filter(({ words }) => !isTheCityItself(words));
+  );
 }

@@ -1,10 +1,9 @@
-import type { Bbox, Point } from '@temavia/contract';
-import type pg from 'pg';
-import { cityRadiusKm, widened } from '../boxes';
+import type { Point } from '@temavia/contract';
+import { cityRadiusKm } from '../boxes';
 import { cityKey, withoutCitySuffix } from '../cities/cityKeys';
 import { countryOf } from '../cities/countries';
 import { keysOf, splitName } from './placeKeys';
-import { placesNamed, townsNamed, type TownHit } from './placeQueries';
+import type { Nearby, TownHit } from './placeQueries';
 import { hasRole, means, termsOf, textOf, type Term } from './terms';
 import { GERMAN_SPEAKING } from './vocabulary';
 
@@ -13,6 +12,13 @@ export interface Locality extends Point {
   radiusKm: number;
   /** How sources may write it within a place's name. Empty for a district. */
   names: Term[][];
+}
+
+/** A run of words that may be a locality, with the keys that would confirm it. */
+interface Mention {
+  text: string;
+  asTown: string;
+  asDistrict: string[];
 }
 
 export interface Surroundings {
@@ -24,8 +30,6 @@ export interface Surroundings {
 }
 
 const DISTRICT_RADIUS_KM = 2.5;
-/** A town whose centre lies just outside the box still reaches into it. */
-const OUTSKIRTS_KM = 10;
 const LONGEST_LOCALITY = 4;
 /** Places wide enough for other places to lie in. */
 const WIDE_TYPES = ['mount', 'island', 'park'];
@@ -73,42 +77,30 @@ function asLocality(town: TownHit): Locality {
   return { lat, lon, radiusKm, names: [...new Set(names)].map(termsOf) };
 }
 
-/** Looks up at once the box's city and every locality that these names may mention. */
-export async function surroundingsOf(
-  pool: pg.Pool,
-  bbox: Bbox,
-  names: string[],
-): Promise<Surroundings> {
-  const runs = names.flatMap(possibleLocalities).map(words => ({
+export const mentionsIn = (name: string): Mention[] =>
+  possibleLocalities(name).map(words => ({
     text: textOf(words),
     asTown: cityKey(withoutCitySuffix(textOf(words))),
     asDistrict: districtKeys(words),
   }));
-  const [towns, districts] = await Promise.all([
-    townsNamed(
-      pool,
-      runs.map(run => run.asTown),
-      widened(bbox, OUTSKIRTS_KM),
-    ),
-    placesNamed(
-      pool,
-      runs.flatMap(run => run.asDistrict),
-      bbox,
-    ),
-  ]);
+
+export function surroundingsOf(
+  mentions: Mention[],
+  { towns, places }: Nearby,
+): Surroundings {
   const own = towns.find(({ key }) => key === null);
   const city = own && asLocality(own);
   const countryCode = own?.countryCode ?? '';
   const country = countryOf(countryCode);
 
-  function localitiesOf({ asTown, asDistrict }: (typeof runs)[number]) {
+  function localitiesOf({ asTown, asDistrict }: Mention) {
     const named = towns.filter(({ key }) => key === asTown);
     if (city && named.some(({ id }) => id === own.id)) return [city];
     if (named.length > 0) return named.map(asLocality);
     if (city && asTown.length > 2 && country.keys.includes(asTown)) {
       return [{ ...city, names: Object.values(country.names).map(termsOf) }];
     }
-    return districts
+    return places
       .filter(({ key }) => asDistrict.includes(key))
       .map(({ lat, lon }) => ({
         lat,
@@ -118,7 +110,9 @@ export async function surroundingsOf(
       }));
   }
 
-  const known = new Map(runs.map(run => [run.text, localitiesOf(run)]));
+  const known = new Map(
+    mentions.map(mention => [mention.text, localitiesOf(mention)]),
+  );
   const locate = (words: Term[]) => known.get(textOf(words)) ?? [];
   return {
     city,
