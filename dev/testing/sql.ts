@@ -13,7 +13,10 @@ function guardDialect(sql: string, args: unknown[] = []): void {
 const engine = initSqlJs();
 
 /** SQLite in memory that keeps to what an old Android phone accepts, and binds as it does. */
-export function createTestSql({ foreignKeys = true } = {}) {
+export function createTestSql({
+  foreignKeys = true,
+  file,
+}: { foreignKeys?: boolean; file?: Uint8Array } = {}) {
   let db: Database | null = null;
 
   function opened(): Database {
@@ -21,12 +24,17 @@ export function createTestSql({ foreignKeys = true } = {}) {
     return db;
   }
 
-  const driver: SqlDriver & { beforeStatement: (sql: string) => void } = {
+  const driver: SqlDriver & {
+    beforeStatement: (sql: string) => void;
+    asFile(): Uint8Array;
+  } = {
     /** Replace it with one that throws, to fail a write partway. */
     beforeStatement() {},
 
+    asFile: () => opened().run('PRAGMA page_size = 1024; VACUUM').export(),
+
     async open() {
-      db ??= new (await engine).Database();
+      db ??= new (await engine).Database(file);
       db.run(`PRAGMA foreign_keys = ${Number(foreignKeys)}`);
     },
 
@@ -57,6 +65,7 @@ export function createTestSql({ foreignKeys = true } = {}) {
     async destroy() {
       db?.close();
       db = null;
+      file = undefined;
     },
   };
   return driver;

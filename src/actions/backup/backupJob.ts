@@ -9,8 +9,7 @@ export const BACKUP_JOB_KEY = 'backup';
 
 export type OnProgress = (share: number) => void;
 
-export type BackupOutcome<T> =
-  JobOutcome<T> | { ok: false; problem: BackupProblem };
+type BackupOutcome<T> = JobOutcome<T> | { ok: false; problem: BackupProblem };
 
 export async function runBackupJob<T>(
   { jobs }: Runtime,

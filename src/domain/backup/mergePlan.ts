@@ -1,13 +1,8 @@
-import type { Day, Journey, Stop } from '../entities';
+import type { Journey, JourneyPlan, Stop } from '../entities';
 import { byId } from '../libraryRows';
 
-export interface Plan {
-  journey: Journey;
-  days: Day[];
-  stops: Stop[];
-}
-
-export interface MergedPlan extends Plan {
+/** Its days and stops are in no particular order. */
+export interface MergedPlan extends JourneyPlan {
   /** The id of each day or stop that gave way, and the id of the one in its place. */
   successors: [string, string][];
 }
@@ -25,7 +20,10 @@ function mergeJourney(newer: Journey, older: Journey): Journey {
 }
 
 /** `base` sets the arrangement. `other` adds its ticks, the learner's own stops and what fills a gap. */
-function mergeRoute(base: Plan, other: Plan): Omit<MergedPlan, 'journey'> {
+function mergeRoute(
+  base: JourneyPlan,
+  other: JourneyPlan,
+): Omit<MergedPlan, 'journey'> {
   const successors = new Map<string, string>();
   const days = [...base.days];
   for (const day of other.days) {
@@ -75,7 +73,10 @@ function mergeRoute(base: Plan, other: Plan): Omit<MergedPlan, 'journey'> {
 }
 
 /** One journey as both sides have it. A whole route beats an unfinished one; else the later change wins. */
-export function mergePlan(onPhone: Plan, inBackup: Plan): MergedPlan {
+export function mergePlan(
+  onPhone: JourneyPlan,
+  inBackup: JourneyPlan,
+): MergedPlan {
   const [newer, older] =
     inBackup.journey.updatedAt > onPhone.journey.updatedAt
       ? [inBackup, onPhone]

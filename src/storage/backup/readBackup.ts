@@ -24,7 +24,7 @@ import {
 } from './zipDirectory';
 import { readZipEntry } from './zipEntry';
 
-export interface Backup {
+interface Backup {
   library: LibraryRows;
   /** Reading a photo is what checks it. */
   photos: { path: string; read(): Promise<Uint8Array> }[];

@@ -10,6 +10,7 @@ import { launchTestApp } from '../../../../dev/testing/launchTestApp';
 import { BACKUP_LIMITS } from '../../../domain/backup/format';
 import { pathsOf } from '../../../storage/photoFiles';
 import { eraseAll } from '../../erase';
+import { sweepPhotos } from '../../photoFiles';
 import { backUp } from '../backUp';
 import { BACKUP_JOB_KEY } from '../backupJob';
 import {
@@ -96,6 +97,20 @@ test('a photo that the phone has lost stops no backup, and an older backup bring
   await expectRoundTrip(phone);
 
   expect((await restoreOn(phone, backup)).value.photos).toBe(1);
+  expect(await contentsOf(phone)).toEqual(whole);
+});
+
+test('a slow sweep of orphans takes no photo from a restore', async () => {
+  const phone = await phoneWithPhotos(1, path => noise(path, 99));
+  const [whole, backup] = [await contentsOf(phone), await backupOf(phone)];
+  await phone.app.db.write([{ sql: 'DELETE FROM photoQuestions' }]);
+  const { remove } = phone.services.files;
+  phone.services.files.remove = async path => {
+    if (path.startsWith('photos/'))
+      await new Promise(resolve => setTimeout(resolve, 100));
+    return remove(path);
+  };
+  await Promise.all([sweepPhotos(phone.app), restoreOn(phone, backup)]);
   expect(await contentsOf(phone)).toEqual(whole);
 });
 
