@@ -1,4 +1,9 @@
-import { addSampleLibrary, dragLeft, journeyCard } from './support/library';
+import {
+  addSampleLibrary,
+  dragLeft,
+  journeyCard,
+  scrollDownTo,
+} from './support/library';
 import { expect, openApp, restartApp, test } from './support/test';
 
 async function pickFromMenu(page, city, item) {
@@ -142,10 +147,22 @@ test('scrolling reads on to the oldest journey', async ({ page }) => {
     );
   });
 
-  await page.mouse.move(190, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(journeyCard(page, 'Nara')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  await scrollDownTo(journeyCard(page, 'Nara'));
   expect(await page.getByText(/\d+\/\d+ stops/).count()).toBeLessThan(20);
+});
+
+test("the dev page's sample button can be pressed twice", async ({ page }) => {
+  const add = page.getByRole('button', { name: 'Add sample journeys' });
+  await page.setViewportSize({ width: 1100, height: 880 });
+  await openApp(page);
+
+  await add.click();
+  await journeyCard(page, 'Kyoto').waitFor();
+  await add.click();
+  await expect(add).toBeEnabled();
+
+  await expect(journeyCard(page, 'Kyoto')).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Unfiled' })).toContainText(
+    '3 items',
+  );
 });

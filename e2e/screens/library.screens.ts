@@ -25,7 +25,7 @@ tour('library', async ({ page, standIn, open, shoot, t }) => {
   await button(t('common.cancel')).click();
 
   await standIn.setFaults({ holdAfterStops: 2 });
-  await button(t('library.unfinished')).scrollIntoViewIfNeeded();
+  await button(t('library.unfinished')).hover();
   await shoot('library-partial');
   await button(t('library.unfinished')).click();
   await page.getByText(t('common.status.generating')).waitFor();

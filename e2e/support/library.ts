@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export const addSampleLibrary = (page: Page) =>
   page.evaluate(() => temavia.samples.seedSampleLibrary(temavia.app));
@@ -18,4 +18,14 @@ export async function dragLeft(target: Locator, distance: number) {
   const { x, y } = await target.boundingBox();
   await mouse.down();
   await mouse.move(x + 250 - distance, y + 40, { steps: 8 });
+}
+
+/** For a row that its list has not drawn yet. */
+export async function scrollDownTo(target: Locator) {
+  const { mouse } = target.page();
+  await mouse.move(190, 400);
+  await expect(async () => {
+    await mouse.wheel(0, 3000);
+    await expect(target).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0] });
 }

@@ -3,10 +3,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { generateReport, reportJobKey } from '../../../actions/report';
 import { Button } from '../../../components/ui/Button';
 import { GhostLines } from '../../../components/ui/GhostLines';
-import { reportReadiness } from '../../../domain/status';
 import { useAction } from '../../../hooks/useAction';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useJob, useOnline, useToday } from '../../../hooks/useRuntime';
+import { useJob, useOnline } from '../../../hooks/useRuntime';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { usePalette } from '../../../theme/themedStyles';
 import { SPACE } from '../../../theme/tokens';
@@ -16,19 +15,11 @@ import { Passage } from './Passages';
 /** For a side without a report: writes one here, or says what that needs first. */
 export function ReportOffer({ side }: { side: Side }) {
   const { t } = useTranslation();
-  const { journey, stops, record, name } = side;
+  const { journey, record, name } = side;
   const colors = usePalette();
   const online = useOnline();
   const job = useJob(reportJobKey(journey.id));
   const generate = useAction(app => generateReport(app, journey.id));
-  const readiness = reportReadiness(
-    {
-      startDate: journey.startDate,
-      visitedStops: stops.filter(stop => stop.visited).length,
-      recordItems: record.total,
-    },
-    useToday(),
-  );
   const failure = online ? job.failure : 'offline';
   useAnnouncement(job.failure && t(`common.failure.${job.failure}`));
 
@@ -51,7 +42,7 @@ export function ReportOffer({ side }: { side: Side }) {
   return (
     <>
       <Passage color="muted">{t('compare.noReport')}</Passage>
-      {readiness === 'ready' ? (
+      {record.total > 0 ? (
         <>
           <Button
             compact
@@ -73,7 +64,7 @@ export function ReportOffer({ side }: { side: Side }) {
           )}
         </>
       ) : (
-        <Passage weight="semibold">{t(`report.${readiness}`)}</Passage>
+        <Passage weight="semibold">{t('report.emptyRecord')}</Passage>
       )}
     </>
   );

@@ -78,12 +78,15 @@ export function LibraryView({
     </>
   );
 
-  const footer = selecting && (
+  const footer = selecting ? (
     <CompareBar
       library={library}
       selectedIds={selectedIds}
       onCompare={onCompare}
     />
+  ) : (
+    // Large text would push the first button out of sight.
+    isEmpty && cramped && <Button {...newJourney} />
   );
 
   return (
@@ -98,7 +101,7 @@ export function LibraryView({
             title={t('library.empty.title')}
             message={t('library.empty.message')}
           >
-            <Button {...newJourney} />
+            {!cramped && <Button {...newJourney} />}
           </StatePanel>
         </>
       )}
