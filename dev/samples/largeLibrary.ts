@@ -1,5 +1,6 @@
 import { LANGUAGES, LIMITS, PROFILES } from '@temavia/contract';
 import { toByteArray } from 'base64-js';
+import { stopPhotoSweep } from '../../src/actions/photoFiles';
 import type { Runtime } from '../../src/actions/runtime';
 import { addDays, deviceToday } from '../../src/domain/dates';
 import type { JourneyPlan } from '../../src/domain/entities';
@@ -130,6 +131,7 @@ export async function seedLargeLibrary(
   app: Runtime,
   { journeys, recordItems, photo = GREY_JPEG }: LibrarySize,
 ): Promise<void> {
+  await stopPhotoSweep(app);
   const chance = seededChance(794);
   const itemsBefore = (index: number) =>
     Math.round((recordItems * index) / journeys);

@@ -1,4 +1,5 @@
 import type { Language } from '@temavia/contract';
+import { stopPhotoSweep } from '../../src/actions/photoFiles';
 import type { Runtime } from '../../src/actions/runtime';
 import { addDays, deviceToday } from '../../src/domain/dates';
 import type { Journey } from '../../src/domain/entities';
@@ -158,6 +159,7 @@ export async function seedSampleLibrary(
   app: Runtime,
   drawPhoto = drawSign,
 ): Promise<void> {
+  await stopPhotoSweep(app);
   const { files } = app.services;
   const { nativeLang } = app.settings.getState();
   const missing: SampleRows[] = [];
