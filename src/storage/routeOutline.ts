@@ -27,7 +27,7 @@ export async function readRouteOutline(
     db.read<Writing>(
       `SELECT dayId, stopId, prompt, SUBSTR(body, 1, ${OPENING_CHARACTERS}) AS body
       FROM reflections WHERE journeyId = ? AND (stopId IS NOT NULL OR prompt <> '')
-      ORDER BY createdAt`,
+      ORDER BY updatedAt DESC`,
       [journeyId],
     ),
     readRecordCounts(db, journeyId),

@@ -26,9 +26,11 @@ export function useDayScroll(
   const heights = useRef(new Map<string, number>());
   const offset = useRef(0);
   const jumpTarget = useRef<number | null>(null);
-  const [isPlaced, setPlaced] = useState(
-    opening.dayIndex === 0 && opening.position === undefined,
+  const opensAtTop = opening.dayIndex === 0 && opening.position === undefined;
+  const pendingJump = useRef(
+    opensAtTop ? null : { spot: opening, animated: false },
   );
+  const [isPlaced, setPlaced] = useState(opensAtTop);
 
   /** NaN until every row above the spot has been measured. */
   function offsetOf({ dayIndex, position }: RouteSpot): number {
@@ -43,24 +45,30 @@ export function useDayScroll(
     return y;
   }
 
-  function jumpTo(spot: RouteSpot, animated = !reducedMotion): boolean {
-    const y = offsetOf(spot);
-    if (Number.isNaN(y)) return false;
-    jumpTarget.current = y;
-    scroller.current?.scrollTo({ y, animated });
-    return true;
+  /** A jump waits until its day, and all above it, has been laid out. */
+  function tryPendingJump() {
+    if (!pendingJump.current) return;
+    const { spot, animated } = pendingJump.current;
+    if (Number.isNaN(offsetOf({ dayIndex: spot.dayIndex + 1 }))) return;
+    pendingJump.current = null;
+    jumpTarget.current = offsetOf(spot);
+    scroller.current?.scrollTo({ y: jumpTarget.current, animated });
+    setPlaced(true);
   }
 
-  const placeOpening = useRef(() => {});
+  function jumpTo(spot: RouteSpot, animated = !reducedMotion) {
+    pendingJump.current = { spot, animated };
+    tryPendingJump();
+  }
+
+  const afterLayout = useRef(tryPendingJump);
   useLayoutEffect(() => {
-    placeOpening.current = () => {
-      if (!isPlaced && jumpTo(opening, false)) setPlaced(true);
-    };
+    afterLayout.current = tryPendingJump;
   });
 
   const onRowHeight = useCallback<OnRowHeight>((dayIndex, row, height) => {
     heights.current.set(`${dayIndex} ${row}`, height);
-    placeOpening.current();
+    afterLayout.current();
   }, []);
 
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { generateReport } from '../../../actions/report';
 import { AppText, TextGrowthLimit } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { routeTally } from '../../../domain/routeOutline';
-import { reportReadiness } from '../../../domain/status';
+import { reportReadiness, type ReportReadiness } from '../../../domain/status';
 import { useAction } from '../../../hooks/useAction';
 import { useToday } from '../../../hooks/useRuntime';
 import { joinFacts } from '../../../i18n/joinFacts';
@@ -17,19 +18,32 @@ import { SPACE } from '../../../theme/tokens';
 // Two buttons share the width of the narrowest phone.
 const TEXT_GROWTH = 1.15;
 
+interface Props extends Pick<RouteOutline, 'recordItems' | 'hasReport'> {
+  journeyId: string;
+  readiness: ReportReadiness;
+}
+
 export function RouteFooter({ outline }: { outline: RouteOutline }) {
   const {
-    journey: { id: journeyId, startDate },
+    journey: { id, startDate },
     days,
-    recordItems,
-    hasReport,
+    ...record
   } = outline;
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const readiness = reportReadiness(
-    { ...routeTally(days), startDate, recordItems },
+    { ...routeTally(days), ...record, startDate },
     useToday(),
   );
+  return <Buttons {...record} journeyId={id} readiness={readiness} />;
+}
+
+const Buttons = memo(function Buttons({
+  journeyId,
+  readiness,
+  recordItems,
+  hasReport,
+}: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const isLocked = readiness === 'locked' && !hasReport;
 
   const openReport = useAction(app => {
@@ -66,7 +80,7 @@ export function RouteFooter({ outline }: { outline: RouteOutline }) {
       </View>
     </TextGrowthLimit>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hint: { textAlign: 'center' },

@@ -33,6 +33,7 @@ interface Props {
 
 export function RouteView({ outline, stopId }: Props) {
   const { journey, days } = outline;
+  const trip = { startDate: journey.startDate, days: journey.days };
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
@@ -72,6 +73,8 @@ export function RouteView({ outline, stopId }: Props) {
     else showInList({ dayIndex: day });
   });
 
+  const editStops = useAction(() => setView('editor'));
+
   const frame =
     view === 'editor'
       ? {
@@ -88,14 +91,14 @@ export function RouteView({ outline, stopId }: Props) {
               <RouteTitle outline={outline}>
                 <ViewToggle view={view} onChange={switchView} />
                 <RouteMenu
-                  journey={journey}
-                  onEditStops={() => setView('editor')}
+                  {...trip}
+                  journeyId={journey.id}
+                  onEditStops={editStops}
                 />
               </RouteTitle>
               <DayTabs
                 key={view}
-                startDate={journey.startDate}
-                days={journey.days}
+                {...trip}
                 offersAll={view === 'map' && journey.days > 1}
                 selected={view === 'map' ? mapDay : listDay}
                 onSelect={selectDay}
@@ -117,6 +120,7 @@ export function RouteView({ outline, stopId }: Props) {
             startDate={journey.startDate}
             isGenerating={isGenerating}
             unfoldedStopId={stopId}
+            openingDay={opening.dayIndex}
             isCovered={view !== 'list'}
             scroll={scroll}
           />

@@ -22,36 +22,63 @@ export function RailRow({
   children,
 }: Props) {
   const styles = useStyles();
-  const leadIn = !isFirst && styles.line;
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.rail}>
-          <View style={[styles.stretch, leadIn]} />
-        </View>
-        <View style={[styles.content, approach ? styles.approach : styles.gap]}>
-          {approach}
-        </View>
+      <View
+        style={[
+          approach ? styles.approach : styles.gap,
+          !isFirst && styles.leadIn,
+        ]}
+      >
+        {approach}
       </View>
-      <View style={styles.row}>
-        <View style={styles.rail}>
-          <View style={[styles.stub, leadIn]} />
-          {marker}
-          {!isLast && <View style={[styles.stretch, styles.line]} />}
-        </View>
-        <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        {!(isFirst && isLast) && (
+          <View
+            style={[
+              styles.line,
+              isFirst && styles.fromMarker,
+              isLast && styles.toMarker,
+            ]}
+          />
+        )}
+        <View style={styles.marker}>{marker}</View>
+        {children}
       </View>
     </>
   );
 }
 
+const LINE_WIDTH = 2;
+const LINE_LEFT = (DISC_SIZE - LINE_WIDTH) / 2;
+const MARKER_TOP = SPACE.m;
+const INDENT = DISC_SIZE + 10;
+
 const useStyles = themedStyles(colors => ({
-  row: { flexDirection: 'row', gap: 10 },
-  rail: { width: DISC_SIZE, alignItems: 'center' },
-  line: { width: 2, backgroundColor: colors.rail },
-  stub: { height: SPACE.m },
-  stretch: { flex: 1 },
-  content: { flex: 1 },
   approach: { paddingVertical: SPACE.s },
   gap: { height: 10 },
+  leadIn: {
+    marginLeft: LINE_LEFT,
+    paddingLeft: INDENT - LINE_LEFT,
+    borderLeftWidth: LINE_WIDTH,
+    borderColor: colors.rail,
+  },
+  content: { paddingLeft: INDENT },
+  line: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: LINE_LEFT,
+    width: LINE_WIDTH,
+    backgroundColor: colors.rail,
+  },
+  fromMarker: { top: MARKER_TOP },
+  toMarker: { height: MARKER_TOP },
+  marker: {
+    position: 'absolute',
+    top: MARKER_TOP,
+    left: 0,
+    width: DISC_SIZE,
+    alignItems: 'center',
+  },
 }));

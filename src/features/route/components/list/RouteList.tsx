@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { OutlineDay } from '../../../../domain/routeOutline';
 import { SPACE } from '../../../../theme/tokens';
@@ -6,6 +7,7 @@ import { DaySection, type DaySectionProps } from './DaySection';
 
 interface Props extends Omit<DaySectionProps, 'day' | 'onRowHeight'> {
   days: OutlineDay[];
+  openingDay: number;
   /** Under the map or the editor, where it keeps its place and its folds. */
   isCovered: boolean;
   scroll: ReturnType<typeof useDayScroll>;
@@ -14,14 +16,22 @@ interface Props extends Omit<DaySectionProps, 'day' | 'onRowHeight'> {
 // A stop that arrives above what the learner is reading must not push it away.
 const HOLD_FIRST_VISIBLE_ROW = { minIndexForVisible: 0 };
 
-export function RouteList({ days, isCovered, scroll, ...section }: Props) {
+export function RouteList({
+  days,
+  openingDay,
+  isCovered,
+  scroll,
+  ...section
+}: Props) {
+  // The first frame needs the opening day and the next. Later days render in the background.
+  const dayCount = useDeferredValue(days.length, openingDay + 2);
   // `inert` also keeps a keyboard's focus out, in the web renderer.
   const reach = { 'aria-hidden': isCovered, inert: isCovered };
   return (
     <View
       {...reach}
       collapsable={false}
-      style={[styles.list, !scroll.isPlaced && styles.unplaced]}
+      style={[StyleSheet.absoluteFill, !scroll.isPlaced && styles.unplaced]}
     >
       <ScrollView
         {...scroll.scrollProps}
@@ -29,7 +39,7 @@ export function RouteList({ days, isCovered, scroll, ...section }: Props) {
         maintainVisibleContentPosition={HOLD_FIRST_VISIBLE_ROW}
         contentContainerStyle={styles.content}
       >
-        {days.map(day => (
+        {days.slice(0, dayCount).map(day => (
           <DaySection
             key={day.index}
             {...section}
@@ -43,7 +53,6 @@ export function RouteList({ days, isCovered, scroll, ...section }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   unplaced: { opacity: 0 },
   content: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
 });

@@ -39,7 +39,7 @@ export function StopCard({ stop, place, note, startsUnfolded }: Props) {
   );
 
   return (
-    <Block flush>
+    <Block style={styles.card}>
       {stop.visited ? (
         <Touch
           aria-expanded={!isFolded}
@@ -83,6 +83,7 @@ export function StopCard({ stop, place, note, startsUnfolded }: Props) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
   head: {
     flexDirection: 'row',
     alignItems: 'center',
