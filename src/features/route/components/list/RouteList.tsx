@@ -35,6 +35,7 @@ export function RouteList({
     >
       <ScrollView
         {...scroll.scrollProps}
+        id="route-list"
         tabIndex={0}
         maintainVisibleContentPosition={HOLD_FIRST_VISIBLE_ROW}
         contentContainerStyle={styles.content}
