@@ -47,6 +47,11 @@ body {
   visibility: hidden;
 }
 
+/* As a flex item, the list would be laid out whole again for each change in a row. */
+#route-list {
+  display: block;
+}
+
 @media (min-width: 760px) {
   html {
     display: flex;
