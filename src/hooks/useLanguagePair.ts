@@ -1,4 +1,5 @@
 import type { LanguagePair } from '@temavia/contract';
+import { useMemo } from 'react';
 import { changeSettings } from '../actions/settings';
 import { startingPair } from '../domain/languagePair';
 import { localLanguage } from '../domain/languages';
@@ -14,5 +15,9 @@ export function useLanguagePair(journey: JourneyHeadline | null) {
     changeSettings(app, { translatePair }),
   );
   const localLang = journey && localLanguage(journey.countryCode);
-  return [remembered ?? startingPair(nativeLang, localLang), setPair] as const;
+  const pair = useMemo(
+    () => remembered ?? startingPair(nativeLang, localLang),
+    [remembered, nativeLang, localLang],
+  );
+  return [pair, setPair] as const;
 }

@@ -1,5 +1,5 @@
 import { countCharacters, LIMITS, type LanguagePair } from '@temavia/contract';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
   translateText,
@@ -39,6 +39,14 @@ export function useComposer(journey: JourneyHeadline | null) {
   const [draft, setDraft] = useState(NO_DRAFT);
   const [hint, setHint] = useState<Hint | null>(null);
   const [pending, setPending] = useState<PendingTurn | null>(null);
+
+  const setPair = useCallback(
+    (picked: LanguagePair) => {
+      setReplyPair(null);
+      return choosePair(picked);
+    },
+    [choosePair],
+  );
 
   function clearNotices() {
     setHint(null);
@@ -102,10 +110,7 @@ export function useComposer(journey: JourneyHeadline | null) {
       setReplyPair(turnedPair);
       return speak('tap', turnedPair);
     },
-    setPair(picked: LanguagePair) {
-      setReplyPair(null);
-      return choosePair(picked);
-    },
+    setPair,
     type(text: string) {
       clearNotices();
       setDraft({ text, input: 'text' });

@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Block } from '../../../components/ui/Block';
@@ -28,19 +28,13 @@ export function OpenBubble({
   );
 }
 
-interface Props extends TurnDetailsProps {
+export interface BubbleProps extends TurnDetailsProps {
   side: Side;
   isOpen: boolean;
   onOpen: (translationId: string) => void;
 }
 
-export const Bubble = memo(function Bubble({
-  turn,
-  side,
-  isOpen,
-  onOpen,
-  onMore,
-}: Props) {
+export function Bubble({ turn, side, isOpen, onOpen, onMore }: BubbleProps) {
   if (isOpen) {
     return (
       <OpenBubble side={side}>
@@ -69,7 +63,7 @@ export const Bubble = memo(function Bubble({
       </Block>
     </Touch>
   );
-});
+}
 
 const SURFACES = { learner: 'tinted', other: 'plain' } as const;
 

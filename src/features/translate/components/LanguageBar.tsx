@@ -1,6 +1,7 @@
 import type { LanguagePair } from '@temavia/contract';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePickers } from '../../../components/popups/usePickers';
@@ -58,7 +59,7 @@ function SidePicker({
   );
 }
 
-export function LanguageBar(props: Props) {
+export const LanguageBar = memo(function LanguageBar(props: Props) {
   const { t } = useTranslation();
   return (
     <View style={useStyles().bar}>
@@ -73,7 +74,7 @@ export function LanguageBar(props: Props) {
       <SidePicker {...props} side="target" />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   bar: {

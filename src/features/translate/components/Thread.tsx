@@ -5,17 +5,14 @@ import {
   View,
   type LayoutRectangle,
 } from 'react-native';
-import { AppText } from '../../../components/ui/AppText';
 import {
   groupConversations,
   learnerLanguage,
 } from '../../../domain/conversations';
 import type { Translation } from '../../../domain/entities';
 import { useSetting } from '../../../hooks/useRuntime';
-import { formatDate } from '../../../i18n/formatDate';
-import { joinFacts } from '../../../i18n/joinFacts';
 import { SPACE } from '../../../theme/tokens';
-import { Bubble } from './Bubble';
+import { ThreadRow } from './ThreadRow';
 import type { TurnDetailsProps } from './TurnDetails';
 
 interface Props extends Pick<TurnDetailsProps, 'onMore'> {
@@ -37,7 +34,6 @@ export function Thread({
   status,
   onMore,
 }: Props) {
-  const uiLang = useSetting('uiLang');
   const nativeLang = useSetting('nativeLang');
   const scroller = useRef<ScrollView>(null);
   const revealed = useRef({ id: '', statusHeight: 0 });
@@ -56,7 +52,7 @@ export function Thread({
 
   // Each happens once: opening another turn moves these too, and must not scroll.
   function revealTurn(id: string, { y }: LayoutRectangle) {
-    if (id !== featuredId || id === revealed.current.id) return;
+    if (id === revealed.current.id) return;
     revealed.current.id = id;
     scrollTo(y);
   }
@@ -77,26 +73,20 @@ export function Thread({
         const [opening] = conversation;
         const learnerLang = learnerLanguage(opening, nativeLang);
         return conversation.map(turn => (
-          <View
+          <ThreadRow
             key={turn.id}
-            onLayout={event => revealTurn(turn.id, event.nativeEvent.layout)}
-          >
-            {turn === opening && (
-              <AppText variant="label" weight="semibold" style={styles.time}>
-                {joinFacts(
-                  formatDate(turn.localTime, 'weekdayShort', uiLang),
-                  formatDate(turn.localTime, 'time', uiLang),
-                )}
-              </AppText>
-            )}
-            <Bubble
-              turn={turn}
-              side={turn.sourceLang === learnerLang ? 'learner' : 'other'}
-              isOpen={turn.id === openId}
-              onOpen={setOpenId}
-              onMore={onMore}
-            />
-          </View>
+            turn={turn}
+            side={turn.sourceLang === learnerLang ? 'learner' : 'other'}
+            isOpen={turn.id === openId}
+            onOpen={setOpenId}
+            onMore={onMore}
+            opensConversation={turn === opening}
+            onLayout={
+              turn.id === featuredId
+                ? event => revealTurn(turn.id, event.nativeEvent.layout)
+                : undefined
+            }
+          />
         ));
       })}
       {after}
@@ -114,5 +104,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.l,
     paddingBottom: SPACE.m,
   },
-  time: { paddingVertical: SPACE.s, textAlign: 'center' },
 });

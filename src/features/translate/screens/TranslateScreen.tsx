@@ -1,49 +1,30 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '../../../components/frame/ScreenFrame';
-import { TitleBar } from '../../../components/frame/TitleBar';
-import { SavingToChip } from '../../../components/journey/SavingToChip';
-import { TabStrip } from '../../../components/ui/TabStrip';
+import { useAction } from '../../../hooks/useAction';
 import { useFiling } from '../../../hooks/useFiling';
 import { Composer } from '../components/Composer';
 import { LanguageBar } from '../components/LanguageBar';
 import { LiveConversation } from '../components/LiveConversation';
 import { Phrases } from '../components/Phrases';
+import { TranslateHeader, type SubTab } from '../components/TranslateHeader';
 import { useComposer } from '../useComposer';
 
-type SubTab = 'translate' | 'phrases';
-
 export function TranslateScreen() {
-  const { t } = useTranslation();
-  const [subTab, setSubTab] = useState<SubTab>('translate');
+  const [subTab, setSubTab] = useState<SubTab>('conversation');
   const { journey, isKnown } = useFiling();
   const composer = useComposer(journey);
   const { recording, cancel: cancelRecording } = composer.microphone;
-  const isTranslating = subTab === 'translate' && isKnown;
+  const isTranslating = subTab === 'conversation' && isKnown;
 
-  function open(tab: SubTab) {
+  const open = useAction((_app, tab: SubTab) => {
     if (recording) cancelRecording();
     setSubTab(tab);
-  }
+  });
 
   return (
     <ScreenFrame
       scroll={false}
-      header={
-        <>
-          <TitleBar isTab title={t('common.tabs.Translate')}>
-            <SavingToChip />
-          </TitleBar>
-          <TabStrip<SubTab>
-            tabs={[
-              { key: 'translate', label: t('translate.conversation') },
-              { key: 'phrases', label: t('translate.phrases.title') },
-            ]}
-            selected={subTab}
-            onSelect={open}
-          />
-        </>
-      }
+      header={<TranslateHeader subTab={subTab} onOpen={open} />}
       footer={isTranslating && <Composer composer={composer} />}
     >
       {isTranslating && (
@@ -57,7 +38,7 @@ export function TranslateScreen() {
         </>
       )}
       {subTab === 'phrases' && (
-        <Phrases onTranslate={() => open('translate')} />
+        <Phrases onTranslate={() => open('conversation')} />
       )}
     </ScreenFrame>
   );
