@@ -3,7 +3,7 @@ import type { CityHit } from './cityQueries';
 import { countryOf } from './countries';
 
 /** A query read as a city and the region or country that it is in. */
-export interface Split {
+interface Split {
   key: string;
   qualifier: string;
   /** A comma or bracket shows that this is how it was meant. */

@@ -11,7 +11,7 @@ export interface CityEntry extends Point {
   population: number;
 }
 
-export interface RegionEntry {
+interface RegionEntry {
   type: 'region';
   /** Country and region, as in `US.MA`. */
   code: string;
@@ -19,7 +19,7 @@ export interface RegionEntry {
   name: string;
 }
 
-export interface TranslationEntry {
+interface TranslationEntry {
   type: 'translation';
   geonameId: number;
   lang: Language;

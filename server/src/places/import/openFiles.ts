@@ -9,7 +9,7 @@ import { crc32, createGunzip } from 'node:zlib';
 import yauzl from 'yauzl';
 import { ImportError, type OnProgress } from './entries';
 
-export interface OpenFile {
+interface OpenFile {
   /** Its name inside an archive. */
   member?: string;
   bytes: AsyncIterable<Buffer>;
