@@ -58,6 +58,9 @@ tour('route', async ({ page, context, open, shoot, t, lang }) => {
   await context.setOffline(false);
   await page.getByRole('tab', { name: t('route.allDays') }).click();
   await shoot('route-map-all-days');
+  await page.evaluate(() => (temavia.app.services.map.Canvas = null));
+  await pickDay(1);
+  await shoot('route-map-no-key');
 
   await button(t('common.more')).click();
   await shoot('route-menu');
@@ -94,4 +97,6 @@ tour('unfinished route', async ({ page, standIn, open, shoot, t, lang }) => {
   await shoot('route-streaming');
   await page.getByRole('tab').nth(1).click();
   await shoot('route-days-to-come');
+  await page.getByRole('radio', { name: t('route.view.map') }).click();
+  await shoot('route-map-waiting');
 });

@@ -44,9 +44,10 @@ test('35 streamed stops render once each, and a tick renders one row', async () 
       name: `Place ${day.index}.${order}`,
     }));
     send({ ...day, type: 'day', places });
-    for (const [order, { name: placeName }] of places.entries()) {
+    for (const [order, { name: placeName, ...place }] of places.entries()) {
       send({
         ...stops[0],
+        ...place,
         type: 'stop',
         dayIndex: day.index,
         order,

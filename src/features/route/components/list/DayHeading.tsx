@@ -7,7 +7,6 @@ import { Block } from '../../../../components/ui/Block';
 import { GhostLines } from '../../../../components/ui/GhostLines';
 import type { CalendarDate } from '../../../../domain/dates';
 import type { OutlineDay } from '../../../../domain/routeOutline';
-import { SPACE } from '../../../../theme/tokens';
 import { DayTitle } from '../DayTitle';
 import { Remark } from '../Remark';
 import { Awaiting } from './Awaiting';
