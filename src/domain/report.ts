@@ -32,11 +32,9 @@ function wordsOf(item: RecordItem): { about: string; text: string } {
     case 'photo':
       return {
         about: item.question,
-        text: [
-          item.answer ?? '(Not answered.)',
-          item.period,
-          item.significance,
-        ].join(' '),
+        text: [item.answer ?? '(Not answered.)', item.period, item.significance]
+          .filter(Boolean)
+          .join(' · '),
       };
   }
 }

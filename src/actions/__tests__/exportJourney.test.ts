@@ -65,7 +65,7 @@ const everything = text => journeyId => ({
 test('the file holds report, route and record, under headings in the interface language', async () => {
   const { markdown } = await exported('Wasser', everything('Schleuse'), 'de');
   expect(headingsOf(markdown, 'h2')).toEqual([
-    'Studienbericht',
+    'Lernbericht',
     'Route',
     'Reflexionen und Notizen',
     'Gespeicherte Sätze',

@@ -60,7 +60,11 @@ export function StepAnswer({
           {value}
         </AppText>
         {detail ? (
-          <AppText variant="caption" style={styles.wrapping}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={1.6}
+            style={styles.wrapping}
+          >
             {detail}
           </AppText>
         ) : null}

@@ -5,11 +5,11 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
-import { Block } from '../../../components/ui/Block';
+import { Block, Rule } from '../../../components/ui/Block';
 import { Button } from '../../../components/ui/Button';
 import { Glyph } from '../../../components/ui/Glyph';
 import { Tag } from '../../../components/ui/Tag';
@@ -59,13 +59,16 @@ export function ReportSections({ study, report, onCarryOn }: Props) {
     <>
       <Section icon={Lightbulb} title={t('report.discoveries')}>
         {report.discoveries.map((discovery, index) => (
-          <View key={index}>
-            {passage(discovery)}
-            <Citations
-              items={citedItems(report, index, study.record)}
-              plan={study}
-            />
-          </View>
+          <Fragment key={index}>
+            {index > 0 && <Rule />}
+            <View>
+              {passage(discovery)}
+              <Citations
+                items={citedItems(report, index, study.record)}
+                plan={study}
+              />
+            </View>
+          </Fragment>
         ))}
       </Section>
       <Section icon={CalendarDays} title={t('report.highlights')}>

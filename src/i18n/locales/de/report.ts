@@ -1,5 +1,5 @@
 export const report = {
-  title: 'Studienbericht',
+  title: 'Lernbericht',
   locked: 'Bericht ab dem ersten Besuch, Eintrag oder vollen Tag.',
   emptyRecord: 'Füge zuerst Notizen, Übersetzungen oder Fotos hinzu.',
   explanation:
