@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
-import Languages from 'lucide-react-native/icons/languages';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RECORD_ICONS } from '../../../components/record/recordIcons';
 import { Glyph } from '../../../components/ui/Glyph';
 import type { Side } from '../sides';
 import { CellLink } from './CellLink';
 import { Passage } from './Passages';
 
 const KINDS = [
-  ['notes', PenLine],
-  ['translations', Languages],
+  ['notes', RECORD_ICONS.note],
+  ['translations', RECORD_ICONS.translation],
   ['phrases', Star],
-  ['photos', Camera],
+  ['photos', RECORD_ICONS.photo],
 ] as const;
 
 export function RecordTally({ side }: { side: Side }) {
