@@ -6,6 +6,7 @@ const SHIPPED_UNCOMPILED = [
   '@dr.pogodin',
   '@mhpdev',
   'lucide-react-native',
+  'nitro-core',
   'standard-navigation',
 ];
 
