@@ -7,14 +7,12 @@ import MapView, {
   PROVIDER_GOOGLE,
   type MapStyleElement,
 } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 import { frameAround } from '../../domain/mapFrame';
 import { useThemeName } from '../../theme/themedStyles';
 import { PALETTES } from '../../theme/tokens';
 import type { MapCanvasProps, MapPin } from '../map';
 import { onStreetMap } from './mapDatum';
 
-const REFRAME_MS = 300;
 const MARKER_DRAWN_MS = 500;
 
 const paint = (featureType: string, elementType: string, color: string) => ({
@@ -52,7 +50,6 @@ export function GoogleMapCanvas({
   ...markerProps
 }: MapCanvasProps) {
   const theme = useThemeName();
-  const reducedMotion = useReducedMotion();
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
 
@@ -71,10 +68,10 @@ export function GoogleMapCanvas({
     [lat, lon, latSpan, lonSpan],
   );
 
+  // At once: on Android, a change of padding would stop an animation halfway.
   useEffect(() => {
-    if (ready)
-      map.current?.animateToRegion(region, reducedMotion ? 0 : REFRAME_MS);
-  }, [ready, region, reducedMotion]);
+    if (ready) map.current?.animateToRegion(region, 0);
+  }, [ready, region]);
 
   return (
     <MapView
@@ -82,8 +79,8 @@ export function GoogleMapCanvas({
       provider={PROVIDER_GOOGLE}
       initialRegion={region}
       customMapStyle={MAP_STYLES[theme]}
-      // Keeps Google's logo clear of the card. Before it is ready there is no map to pad.
-      mapPadding={ready ? { ...insets, left: 0, right: 0 } : undefined}
+      // Keeps Google's logo clear of the card.
+      mapPadding={{ ...insets, left: 0, right: 0 }}
       moveOnMarkerPress={false}
       pitchEnabled={false}
       toolbarEnabled={false}

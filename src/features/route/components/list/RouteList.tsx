@@ -23,8 +23,12 @@ export function RouteList({
   scroll,
   ...section
 }: Props) {
-  // The first frame needs the opening day and the next. Later days render in the background.
-  const dayCount = useDeferredValue(days.length, openingDay + 2);
+  // The first frame needs the opening day and the next. Later days render in the background,
+  // unless arriving stops would keep restarting that work.
+  const dayCount = useDeferredValue(
+    days.length,
+    section.isGenerating ? days.length : openingDay + 2,
+  );
   // `inert` also keeps a keyboard's focus out, in the web renderer.
   const reach = { 'aria-hidden': isCovered, inert: isCovered };
   return (
