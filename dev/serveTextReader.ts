@@ -14,9 +14,12 @@ const { resolve } = createRequire(import.meta.url);
 const PACKAGED_FILES = [
   `tesseract.js/dist/${WORKER_FILE}`,
   `tesseract.js-core/${CORE_FILE}`,
-  ...Object.values(TESSERACT_LANGUAGES).map(
-    code => `@tesseract.js-data/${code}/4.0.0_best_int/${code}.traineddata.gz`,
-  ),
+  ...Object.values(TESSERACT_LANGUAGES)
+    .flat()
+    .map(
+      code =>
+        `@tesseract.js-data/${code}/4.0.0_best_int/${code}.traineddata.gz`,
+    ),
 ];
 
 function serve({ middlewares }: { middlewares: Connect.Server }) {

@@ -39,7 +39,7 @@ test('acceptance 8: a printed sign is read, answered in the native language and 
   const card = page.getByRole('article');
   await expect(card).toContainText('Saved to Berlin');
   await expect(card).toContainText(
-    /Text read\s*Old Town Hall · Completed in 1869/,
+    /Text read\s*Old Town Hall\s+Completed in 1869/,
   );
   await expect(card).toContainText(
     /Context.*Foto.*Period.*1869.*Significance.*Urban planning/,
@@ -195,5 +195,11 @@ test.describe('without the permission', () => {
     await openCamera(page);
     await expect(shutter(page)).toBeEnabled();
     await expect(torch).not.toBeChecked();
+
+    await page.evaluate(() => {
+      Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await expect(page.locator('video')).toHaveCount(0);
   });
 });

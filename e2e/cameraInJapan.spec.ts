@@ -39,7 +39,7 @@ test("acceptance 8: a Japanese sign is read at a stop, and saved to that stop's 
   await shutter(page).click();
 
   await expect(page.getByRole('article')).toContainText(
-    /Text read.*水路閣.*Context.*The text in your photo reads/,
+    /Text read.*水路閣.*Context.*The text in your photo reads/s,
   );
   const ocrText = expect.stringContaining('明治時代の水道橋');
   expect(await standIn.calls()).toMatchObject([

@@ -5,11 +5,12 @@ export const WORKER_FILE = 'worker.min.js';
 /** The smaller LSTM-only core warns about settings in the Chinese and Japanese data. */
 export const CORE_FILE = 'tesseract-core-simd.wasm.js';
 
-export const TESSERACT_LANGUAGES: Record<Language, string> = {
-  en: 'eng',
-  zh: 'chi_sim',
-  ja: 'jpn',
-  ko: 'kor',
-  fr: 'fra',
-  de: 'deu',
+export const TESSERACT_LANGUAGES: Record<Language, string[]> = {
+  en: ['eng'],
+  zh: ['chi_sim'],
+  ja: ['jpn'],
+  // A phone reads Latin beside every script; the Korean data alone does not.
+  ko: ['kor', 'eng'],
+  fr: ['fra'],
+  de: ['deu'],
 };

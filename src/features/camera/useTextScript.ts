@@ -5,6 +5,7 @@ import { choose } from '../../components/popups/dialogs';
 import { localLanguage } from '../../domain/languages';
 import { SCRIPT_OF } from '../../domain/scripts';
 import { useAction } from '../../hooks/useAction';
+import { useLanguagePair } from '../../hooks/useLanguagePair';
 import { useSetting } from '../../hooks/useRuntime';
 import type { JourneyHeadline } from '../../storage/journeys';
 
@@ -13,7 +14,10 @@ export type TextScript = ReturnType<typeof useTextScript>;
 /** The language whose script is read. The learner's choice holds while the place's stays the same. */
 export function useTextScript(journey: JourneyHeadline | null) {
   const { t } = useTranslation();
-  const translateTarget = useSetting('translatePair')?.target;
+  const nativeLang = useSetting('nativeLang');
+  const [{ source, target }] = useLanguagePair(null);
+  // While the other person replies, Translate's pair is the other way round.
+  const translateTarget = target === nativeLang ? source : target;
   const usual =
     (journey ? localLanguage(journey.countryCode) : translateTarget) ?? 'en';
   const [choice, setChoice] = useState<{

@@ -9,10 +9,10 @@ import { AppText } from '../../../components/ui/AppText';
 import { Glyph } from '../../../components/ui/Glyph';
 import { Touch } from '../../../components/ui/Touch';
 import type { PhotoQuestion } from '../../../domain/entities';
-import { joinFacts } from '../../../i18n/joinFacts';
 import { themedStyles } from '../../../theme/themedStyles';
 import { RADIUS, SPACE } from '../../../theme/tokens';
 
+const FOLDED_LINES = 3;
 const FOLDED_CHARACTERS = 90;
 
 /** What the phone read in the picture, set apart from the AI's words. Long text folds. */
@@ -20,9 +20,11 @@ export function ReadText({ of: { ocrText, ocrLang } }: { of: PhotoQuestion }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [unfolded, setUnfolded] = useState(false);
-  const oneLine = joinFacts(...ocrText.split('\n'));
-  const opening = firstCharacters(oneLine, FOLDED_CHARACTERS);
-  const folds = opening !== oneLine;
+  const opening = firstCharacters(
+    ocrText.split('\n', FOLDED_LINES).join('\n'),
+    FOLDED_CHARACTERS,
+  );
+  const folds = opening !== ocrText;
   const folded = folds ? `${opening}…` : opening;
 
   const content = (

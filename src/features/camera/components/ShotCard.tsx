@@ -42,6 +42,7 @@ export function ShotCard({ shot, onClosed }: Props) {
   const photo = thread ? thread.first : draft;
   const step = SHOT_STEPS.find(each => each === stage);
   const hasFiles = stage !== 'preparing' && stage !== 'dropped';
+  const isAnswered = photo.answer !== null;
 
   const isGone = thread === null || (stage === 'dropped' && !failure);
   const leave = useEffectEvent(onClosed);
@@ -72,7 +73,6 @@ export function ShotCard({ shot, onClosed }: Props) {
         )}
         onClose={close}
       >
-        {hasFiles && stage !== 'reading' && <ReadText of={photo} />}
         {step && <ShotProgress step={step} />}
         {stage === 'saving' && <GhostLines />}
         {failure && (
@@ -81,19 +81,19 @@ export function ShotCard({ shot, onClosed }: Props) {
             onRetry={stage === 'unsaved' ? shot.retry : undefined}
           />
         )}
-        {stage === 'unsaved' &&
-          (photo.answer === null ? (
-            <Button
-              compact
-              look="tinted"
-              icon={Clock}
-              label={t('camera.keep')}
-              onPress={shot.keep}
-            />
-          ) : (
-            <Answer to={photo} />
-          ))}
-        {stage === 'saved' && <Answer to={photo} />}
+        {stage === 'unsaved' && !isAnswered && (
+          <Button
+            compact
+            look="tinted"
+            icon={Clock}
+            label={t('camera.keep')}
+            onPress={shot.keep}
+          />
+        )}
+        {hasFiles && stage !== 'reading' && <ReadText of={photo} />}
+        {(stage === 'saved' || (stage === 'unsaved' && isAnswered)) && (
+          <Answer to={photo} />
+        )}
         {thread && <FollowUps {...thread} />}
       </ShotFrame>
     </Arrival>

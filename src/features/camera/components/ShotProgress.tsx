@@ -1,9 +1,8 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { SHOT_STEPS, type ShotStep } from '../../../actions/photoShot';
 import { AppText } from '../../../components/ui/AppText';
-import { Disc, DISC_SIZE } from '../../../components/ui/Disc';
+import { Disc } from '../../../components/ui/Disc';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { themedStyles, usePalette } from '../../../theme/themedStyles';
 import { SPACE } from '../../../theme/tokens';
@@ -22,38 +21,37 @@ export function ShotProgress({ step }: { step: ShotStep }) {
   useAnnouncement(label);
 
   return (
-    <View accessible role="progressbar" aria-label={label} style={styles.steps}>
+    <View accessible role="progressbar" aria-label={label}>
       {SHOT_STEPS.map((each, index) => (
-        <Fragment key={each}>
-          {index > 0 && <View style={styles.rail} />}
-          <View style={styles.step}>
+        <View key={each} style={styles.step}>
+          <View style={styles.marker}>
+            <View style={[styles.gap, index > 0 && styles.rail]} />
             <Disc number={index + 1} state={discState(index, current)} />
-            <AppText
-              variant="small"
-              weight={each === step ? 'semibold' : 'regular'}
-              color={each === step ? 'text' : 'muted'}
-              style={styles.name}
-            >
-              {t(`camera.step.${each}`)}
-            </AppText>
-            {each === step && (
-              <ActivityIndicator aria-hidden color={colors.blue} />
-            )}
+            <View
+              style={[styles.gap, each !== SHOT_STEPS.at(-1) && styles.rail]}
+            />
           </View>
-        </Fragment>
+          <AppText
+            variant="small"
+            weight={each === step ? 'semibold' : 'regular'}
+            color={each === step ? 'text' : 'muted'}
+            style={styles.name}
+          >
+            {t(`camera.step.${each}`)}
+          </AppText>
+          {each === step && (
+            <ActivityIndicator aria-hidden color={colors.blue} />
+          )}
+        </View>
       ))}
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  steps: { paddingTop: SPACE.xs },
   step: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  marker: { alignSelf: 'stretch', alignItems: 'center' },
+  gap: { flexGrow: 1, width: 2, minHeight: 5 },
+  rail: { backgroundColor: colors.rail },
   name: { flex: 1 },
-  rail: {
-    width: 2,
-    height: SPACE.m,
-    marginLeft: DISC_SIZE / 2 - 1,
-    backgroundColor: colors.rail,
-  },
 }));

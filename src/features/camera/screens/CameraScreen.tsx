@@ -55,7 +55,10 @@ export function CameraScreen({ route }: TabScreenProps<'Camera'>) {
 
   if (access.obstacle) {
     return (
-      <ScreenFrame header={<TitleBar isTab title={t('common.tabs.Camera')} />}>
+      <ScreenFrame
+        key={access.obstacle}
+        header={<TitleBar isTab title={t('common.tabs.Camera')} />}
+      >
         <ObstaclePanel obstacle={access.obstacle} access={access} />
         {cards}
       </ScreenFrame>

@@ -10,7 +10,7 @@ export const camera = {
   leaveStop: 'Station {{place}} entfernen',
   script: {
     title: 'Schrift des Textes',
-    latin: 'Lateinisch',
+    latin: 'Lateinische Schrift',
     chinese: 'Chinesisch',
     japanese: 'Japanisch',
     korean: 'Koreanisch',
