@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config';
 import { ApiError } from './http/apiError';
 import { replyWithError } from './http/errors';
+import { replyHeaders } from './http/replyHeaders';
 import { requestLog, type NodeEnv } from './http/requestLog';
 import { liveLimit } from './limits/liveLimit';
 import { createRateLimits } from './limits/rateLimit';
@@ -46,7 +47,7 @@ export function createApp({
   });
 
   return new Hono<NodeEnv>()
-    .use(requestLog(log))
+    .use(requestLog(log), replyHeaders)
     .post('/route', liveLimit(config.maxLiveRoutes))
     .on('POST', ['/route', '/translate', '/photo', '/report'], aiCalls)
     .get('/geocode', geocodeCalls)

@@ -71,6 +71,19 @@ it('lets no web page read its answers', async () => {
   }
 });
 
+it('tells phones to neither cache nor sniff any reply', async () => {
+  const { url } = await start(scriptedModel());
+  for (const [response, caching] of [
+    [await postJson(`${url}/route`, KYOTO), 'no-store, no-transform'],
+    [await fetch(`${url}/geocode?q=Gion&bbox=${KYOTO.bbox}`), 'no-store'],
+    [await fetch(`${url}/geocode`), 'no-store'],
+    [await fetch(`${url}/nowhere`), 'no-store'],
+  ] as const) {
+    expect(response.headers.get('Cache-Control')).toBe(caching);
+    expect(response.headers.get('X-Content-Type-Options')).toBe('nosniff');
+  }
+});
+
 it('logs the code of an error that ends a stream', async () => {
   const { url, log } = await start(
     scriptedModel(call => (call.task === 'stops' ? '{' : goodReply(call))),
