@@ -7,7 +7,7 @@ import SQLite, {
   type Connection,
   type ResultSet,
 } from 'react-native-sqlite-storage';
-import type { ReadArgument, SqlDriver } from '../sql';
+import type { ReadArgument, SqlDriver, Statement } from '../sql';
 import { removeIfPresent } from './files';
 
 const DATABASE = { name: 'temavia.db', location: 'default' } as const;
@@ -40,6 +40,21 @@ async function read(sql: string, args: ReadArgument[]) {
   return result.rows.raw();
 }
 
+function write(statements: Statement[]): Promise<void> {
+  // After a full disk the rollback fails too, and `sqlBatch` would report only that.
+  let cause: unknown;
+  return call((db, resolve, reject) =>
+    db.transaction(
+      batch => {
+        for (const { sql, args = [] } of statements)
+          batch.executeSql(sql, args, null, error => void (cause ??= error));
+      },
+      error => reject(cause ?? error),
+      resolve,
+    ),
+  );
+}
+
 const whateverTheOutcome = (start: (settle: () => void) => void) =>
   new Promise<void>(resolve => start(() => resolve()));
 
@@ -52,15 +67,7 @@ export const nativeSql: SqlDriver = {
   },
 
   read,
-
-  write: statements =>
-    call((db, resolve, reject) =>
-      db.sqlBatch(
-        statements.map(({ sql, args = [] }) => [sql, args]),
-        resolve,
-        reject,
-      ),
-    ),
+  write,
 
   async destroy() {
     const db = connection;

@@ -1,4 +1,4 @@
-// The published typings lack `sqlBatch` and misdescribe the callbacks.
+// The published typings misdescribe the callbacks.
 declare module 'react-native-sqlite-storage' {
   type Value = string | number | null;
   type OnError = (error: unknown) => void;
@@ -8,17 +8,21 @@ declare module 'react-native-sqlite-storage' {
     rows: { raw(): Record<string, Value>[] };
   }
 
-  export interface Connection {
+  interface Executor {
     executeSql(
       sql: string,
       args: Value[],
-      onResult: (result: ResultSet) => void,
+      onResult: ((result: ResultSet) => void) | null,
       onError: OnError,
     ): void;
-    sqlBatch(
-      statements: [string, Value[]][],
-      onCommit: () => void,
+  }
+
+  export interface Connection extends Executor {
+    /** `queue` must add every statement before it returns. */
+    transaction(
+      queue: (batch: Executor) => void,
       onError: OnError,
+      onCommit: () => void,
     ): void;
     close(onClosed: () => void, onError: OnError): void;
   }

@@ -1,5 +1,11 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { NativeModules, Platform } from 'react-native';
+import { sampleJourney } from '../../../../dev/samples';
+import { createSqliteModule } from '../../../../dev/testing/sqliteModule';
+import { createDatabase } from '../../../storage/database';
+import { readLibrary } from '../../../storage/library';
+import { search } from '../../../storage/search';
+import { journeyTable } from '../../../storage/tables';
 import { nativeSql } from '../sql';
 
 const mockDisk = new Set<string>();
@@ -68,5 +74,41 @@ describe.each([
     NativeModules.SQLite.delete = (_, succeed) => succeed();
     jest.mocked(fs.unlink).mockRejectedValueOnce(new Error('EIO'));
     await expect(nativeSql.destroy()).rejects.toThrow('EIO');
+  });
+
+  describe('with SQLite behind it', () => {
+    const journey = sampleJourney({ topic: '水路 🌊', region: '' });
+    let db;
+
+    beforeEach(async () => {
+      NativeModules.SQLite = createSqliteModule();
+      db = createDatabase(nativeSql);
+      await db.open();
+      await db.write([journeyTable.insert(journey)]);
+    });
+
+    afterEach(() => nativeSql.destroy());
+
+    test('rows come back as written, however the platform binds numbers', async () => {
+      await db.write([journeyTable.insert({ ...journey, topic: 'ignored' })]);
+      await db.open();
+
+      const { entries } = await readLibrary(db, journey.startDate, 20);
+      expect(entries).toEqual([{ journey, stops: [] }]);
+      const { groups } = await search(db, { query: '🌊' });
+      expect(groups).toMatchObject([{ found: [{ id: journey.id }] }]);
+    });
+
+    test('a full disk is named, although the rollback fails after it', async () => {
+      await db.read('PRAGMA max_page_count = 1');
+      const large = { ...journey, id: 'large', topic: 'x'.repeat(100_000) };
+
+      await expect(
+        db.write([journeyTable.insert(large)]),
+      ).rejects.toMatchObject({ reason: 'storageFull' });
+
+      await db.write([journeyTable.remove(journey.id)]);
+      expect(await journeyTable.select(db)).toEqual([]);
+    });
   });
 });
