@@ -30,7 +30,7 @@ export function failureReason(error: unknown): FailureReason {
 }
 
 const DISK_FULL =
-  /disk is full|SQLITE_FULL|ENOSPC|no space|not enough space|out of space|COCOAERRORDOMAIN640|quota/i;
+  /disk is full|SQLITE_FULL|ENOSPC|no space|not enough space|out of space|NSCocoaErrorDomain:640|quota/i;
 
 /** For `.catch` on a database or file operation. */
 export function throwStorageFailure(error: unknown): never {

@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'base64-js';
-import { throwStorageFailure } from '../../domain/failure';
+import { Platform } from 'react-native';
+import { Failure, throwStorageFailure } from '../../domain/failure';
 import { splitPath, type FileStore, type Folder } from '../files';
 
 const folderPath = (folder: Folder) =>
@@ -26,17 +27,33 @@ export async function writablePath(path: string): Promise<string> {
 }
 
 export async function removeIfPresent(absolute: string): Promise<void> {
-  if (await fs.exists(absolute)) await fs.unlink(absolute);
+  if (!(await fs.exists(absolute))) return;
+  await fs.unlink(absolute);
+  // Android reports success for a file that it could not delete.
+  if (await fs.exists(absolute))
+    throw new Error(`Could not delete ${absolute}`);
+}
+
+const NEARLY_FULL_BYTES = 50e6;
+
+/** iOS does not say why a write failed, so the free space has to. */
+async function throwWriteFailure(error: unknown): Promise<never> {
+  const disk =
+    Platform.OS === 'ios' && (await fs.getFSInfo().catch(() => null));
+  if (disk && disk.freeSpace < NEARLY_FULL_BYTES)
+    throw new Failure('storageFull', error);
+  throwStorageFailure(error);
 }
 
 export const nativeFiles: FileStore = {
   displayUri: async path => fileUri(path),
 
-  asUpload: async (path, type) => ({
-    uri: fileUri(path),
-    name: splitPath(path).name,
-    type,
-  }),
+  async asUpload(path, type) {
+    // Without its file, a request never ends on iOS and reads as offline on Android.
+    if (!(await fs.exists(absolutePath(path))))
+      throw new Failure('storageFailed');
+    return { uri: fileUri(path), name: splitPath(path).name, type };
+  },
 
   async read(path, range) {
     const source = absolutePath(path);
@@ -50,12 +67,12 @@ export const nativeFiles: FileStore = {
   write: async (path, content) =>
     fs
       .writeFile(await writablePath(path), fromByteArray(content), 'base64')
-      .catch(throwStorageFailure),
+      .catch(throwWriteFailure),
 
   append: async (path, content) =>
     fs
       .appendFile(absolutePath(path), fromByteArray(content), 'base64')
-      .catch(throwStorageFailure),
+      .catch(throwWriteFailure),
 
   async move(from, to) {
     const target = await writablePath(to);
