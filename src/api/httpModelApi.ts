@@ -31,26 +31,43 @@ function formWithFile(
   return form;
 }
 
+/** Android reports the end of `xhr.timeout` as a network error, and iOS counts only silence. */
+async function withinTimeLimit<T>(
+  cancelled: AbortSignal,
+  request: (signal: AbortSignal) => Promise<T>,
+): Promise<T> {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const timer = setTimeout(abort, TIMEOUTS_MS.request);
+  cancelled.addEventListener('abort', abort);
+  if (cancelled.aborted) abort();
+  try {
+    return await request(controller.signal);
+  } catch {
+    const timedOut = controller.signal.aborted && !cancelled.aborted;
+    throw new Failure(timedOut ? 'timeout' : 'offline');
+  } finally {
+    clearTimeout(timer);
+    cancelled.removeEventListener('abort', abort);
+  }
+}
+
 export function createHttpModelApi(serverUrl: string): ModelApi {
   const client = axios.create({
     baseURL: serverUrl,
-    timeout: TIMEOUTS_MS.request,
-    transitional: { clarifyTimeoutError: true },
+    // Unlike a browser, React Native keeps and sends cookies unless told not to.
+    withCredentials: false,
     responseType: 'text',
     validateStatus: null,
   });
 
   async function send<T>(
     schema: z.ZodType<T>,
-    config: AxiosRequestConfig,
+    config: AxiosRequestConfig & { signal: AbortSignal },
   ): Promise<T> {
-    const { status, data } = await client
-      .request<string>(config)
-      .catch((error: unknown) => {
-        const timedOut =
-          axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
-        throw new Failure(timedOut ? 'timeout' : 'offline');
-      });
+    const { status, data } = await withinTimeLimit(config.signal, signal =>
+      client.request<string>({ ...config, signal }),
+    );
     const reply = schema.safeParse(parseJson(data));
     if (status === 200 && reply.success) return reply.data;
     throw replyFailure(status, data);

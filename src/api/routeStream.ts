@@ -78,6 +78,7 @@ export function readRouteStream(
       else end(replyFailure(xhr.status, xhr.responseText));
     };
     xhr.open('POST', url);
+    xhr.withCredentials = false;
     xhr.setRequestHeader('Content-Type', 'application/json');
     restartSilenceTimer();
     xhr.send(JSON.stringify(request));
