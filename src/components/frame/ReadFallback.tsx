@@ -27,7 +27,7 @@ export function ReadFallback({ read }: { read: UseQueryResult }) {
   }
   if (read.isPending) {
     return (
-      <Block role="progressbar" aria-label={t('common.loading')}>
+      <Block accessible role="progressbar" aria-label={t('common.loading')}>
         <GhostLines />
       </Block>
     );
@@ -37,11 +37,7 @@ export function ReadFallback({ read }: { read: UseQueryResult }) {
       title={t('common.gone.title')}
       message={t('common.gone.message')}
     >
-      <Button
-        look="tinted"
-        label={t('common.close')}
-        onPress={navigation.goBack}
-      />
+      <Button label={t('common.close')} onPress={navigation.goBack} />
     </StatePanel>
   );
 }

@@ -44,7 +44,7 @@ export function StatePanel({
       ) : (
         picture
       )}
-      <View aria-live="polite" style={styles.words}>
+      <View aria-live="polite" collapsable={false} style={styles.words}>
         <AppText role="heading" variant="title" style={styles.centred}>
           {title}
         </AppText>

@@ -30,31 +30,36 @@ interface CalendarProps {
 export function StartDatePopup({
   visible,
   onDismiss,
-  ...calendar
+  trip,
+  onPick,
 }: CalendarProps & { visible: boolean; onDismiss: () => void }) {
   const { t } = useTranslation();
+  const [startDate, setStartDate] = useState(trip.startDate);
+  const [wasVisible, setWasVisible] = useState(visible);
+  if (visible !== wasVisible) {
+    setWasVisible(visible);
+    if (visible) setStartDate(trip.startDate);
+  }
   return (
     <Popup
       visible={visible}
       title={t('common.calendar.title')}
       onDismiss={onDismiss}
+      footer={
+        <Button label={t('common.done')} onPress={() => onPick(startDate)} />
+      }
     >
-      <Calendar {...calendar} />
+      <Calendar trip={{ ...trip, startDate }} onPick={setStartDate} />
     </Popup>
   );
 }
 
-function Calendar({
-  trip: { startDate: initialDate, days },
-  onPick,
-}: CalendarProps) {
+function Calendar({ trip, onPick }: CalendarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const lang = useSetting('uiLang');
   const today = useToday();
-  const [startDate, setStartDate] = useState(initialDate);
-  const [month, setMonth] = useState(monthStart(initialDate));
-  const trip = { startDate, days };
+  const [month, setMonth] = useState(monthStart(trip.startDate));
   const weeks = monthGrid(month, firstWeekday(lang));
 
   function renderDay(date: CalendarDate) {
@@ -66,12 +71,12 @@ function Calendar({
         role="radio"
         aria-checked={tripDay === 0}
         aria-label={formatDate(date, 'weekdayLong', lang)}
-        onPress={() => setStartDate(date)}
+        onPress={() => onPick(date)}
         style={[
           styles.cell,
           tripDay !== null && styles.inTrip,
           tripDay === 0 && styles.firstDay,
-          tripDay === days - 1 && styles.lastDay,
+          tripDay === trip.days - 1 && styles.lastDay,
         ]}
       >
         <View
@@ -139,7 +144,6 @@ function Calendar({
       <AppText variant="caption" style={styles.summary}>
         {formatTripDates(trip, lang)}
       </AppText>
-      <Button label={t('common.done')} onPress={() => onPick(startDate)} />
     </>
   );
 }

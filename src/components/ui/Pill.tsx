@@ -34,7 +34,12 @@ export function Pill({ label, selected, onPress }: Props) {
 }
 
 const useStyles = themedStyles(colors => ({
-  target: { minHeight: SIZE.touch, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: SIZE.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 2,
+  },
   pill: {
     minWidth: SIZE.touch,
     minHeight: 36,

@@ -38,6 +38,7 @@ export function TabStrip<Key extends string | number>({
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.content}
     >

@@ -1,6 +1,6 @@
 import type { Language } from '@temavia/contract';
-import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useSetting } from '../../hooks/useRuntime';
 import { themedStyles, usePalette } from '../../theme/themedStyles';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
@@ -20,19 +20,35 @@ interface Props extends Omit<TextInputProps, 'maxLength'> {
   ref?: Ref<TextInput>;
 }
 
+// Android's `autoFocus` asks for the keyboard before a popup's window can have one.
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 250 : 0;
+
 export function TextEntry({
   label,
   variant = 'body',
   lang,
   bare,
+  autoFocus,
+  ref,
   style,
   ...props
 }: Props) {
   const colors = usePalette();
   const styles = useStyles();
   const uiLang = useSetting('uiLang');
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+
+  useEffect(() => {
+    if (!autoFocus || !FOCUS_DELAY_MS) return;
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <TextInput
+      ref={input}
+      autoFocus={autoFocus && !FOCUS_DELAY_MS}
       aria-label={label}
       placeholderTextColor={colors.muted}
       cursorColor={colors.blue}
@@ -42,6 +58,7 @@ export function TextEntry({
       style={[
         typeStyle(variant, lang ?? uiLang),
         styles.entry,
+        !props.multiline && styles.oneLine,
         !bare && styles.filled,
         style,
       ]}
@@ -59,6 +76,8 @@ const useStyles = themedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // With a line height, iOS sets the text low and cuts long text off at a word.
+  oneLine: Platform.OS === 'ios' ? { lineHeight: undefined } : {},
   filled: {
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.m,

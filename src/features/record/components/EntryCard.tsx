@@ -68,6 +68,8 @@ function TranslationCard({ item, ...frame }: CardProps<'translation'>) {
         </View>
         {shown.saved && (
           <View
+            // A phone drops a view that only lays out, and its label with it.
+            collapsable={false}
             role="img"
             aria-label={t('record.starred', { count: starred.length })}
             style={styles.star}
