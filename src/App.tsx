@@ -32,6 +32,9 @@ export function App({ services, onReady }: Props) {
   const { ready, failure, retry } = useLaunch(app, onReady);
   useSurroundings(app);
 
+  // Android can unmount the app and keep its JavaScript; the next mount could not stop these.
+  useEffect(() => () => void app.jobs.cancelAll(), [app]);
+
   useEffect(
     () =>
       app.settings.subscribe(({ uiLang }) => {
