@@ -9,6 +9,7 @@ import { pathsOf, type PhotoFiles } from '../storage/photoFiles';
 import { withoutDeletedParents } from '../storage/photoQuestions';
 import { photoQuestionTable } from '../storage/tables';
 import { encodePhoto } from './photoEncoding';
+import { stopPhotoSweep } from './photoFiles';
 import { fetchPhotoAnswer } from './photoQuestions';
 import { readPhotoText } from './photoText';
 import type { Runtime } from './runtime';
@@ -70,6 +71,7 @@ export function createShot(app: Runtime, request: ShotRequest) {
 
   /** The files go first, so that no row is ever without them. */
   async function save() {
+    await stopPhotoSweep(app);
     for (const file of ['imagePath', 'thumbnailPath'] as const) {
       if (draft()[file] === kept[file]) continue;
       await files.move(waiting[file], kept[file]);

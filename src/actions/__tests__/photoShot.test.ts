@@ -5,6 +5,7 @@ import { photoQuestionTable, stopTable } from '../../storage/tables';
 import { eraseAll } from '../erase';
 import { deleteJourney } from '../journeys';
 import { encodePhoto } from '../photoEncoding';
+import { sweepPhotos } from '../photoFiles';
 import { askFollowUp, askKeptPhoto } from '../photoQuestions';
 import { createShot } from '../photoShot';
 import { deleteRecordItems, moveRecordItems } from '../recordItems';
@@ -152,6 +153,17 @@ describe('a shot', () => {
     await phone.during(phone.take, () => interrupt(phone));
     expect(phone.shot.isAt('dropped')).toBe(true);
     expect(await phone.stored()).toEqual(NOTHING);
+  });
+
+  test('loses no file to a sweep that is still running', async () => {
+    const { app, files, shot, stored, keptFiles } = await withUnsentPhoto();
+    const { list, move } = files;
+    files.list = folder =>
+      new Promise(resolve => setTimeout(() => resolve(list(folder))));
+    const sweep = sweepPhotos(app);
+    files.move = (from, to) => move(from, to).then(() => sweep);
+    await shot.keep();
+    expect((await stored()).files).toEqual(keptFiles);
   });
 
   test('can be kept after its stop is removed', async () => {
