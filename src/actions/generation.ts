@@ -3,6 +3,7 @@ import type { Journey } from '../domain/entities';
 import { Failure, type FailureReason } from '../domain/failure';
 import { newId } from '../domain/ids';
 import type { JourneyDraft } from '../domain/journeyDraft';
+import { journeyRemoval } from '../storage/journeyRemoval';
 import {
   journeyChange,
   readJourneyPlan,
@@ -10,11 +11,21 @@ import {
 } from '../storage/journeys';
 import { readRecordCounts } from '../storage/record';
 import { journeyTable } from '../storage/tables';
-import { deleteJourney } from './journeys';
+import type { JobStatus } from './jobs';
 import { receiveRoute } from './receiveRoute';
 import type { Runtime } from './runtime';
 
 export const routeJobKey = (journeyId: string) => `route:${journeyId}`;
+
+/**
+ * A full disk cannot even store that a route has stopped, so its job has the last word.
+ * After a success, "generating" is only a read that is about to be renewed.
+ */
+export function liveJourney(journey: Journey, job?: JobStatus): Journey {
+  const hasStopped =
+    journey.status === 'generating' && !job?.running && !job?.succeeded;
+  return hasStopped ? { ...journey, status: 'partial' } : journey;
+}
 
 function isWhole({ journey, days, stops }: JourneyPlan): boolean {
   const plannedStops = days.reduce(
@@ -30,10 +41,14 @@ export function resumeRoute(app: Runtime, journeyId: string) {
   return app.jobs.run(
     { key: routeJobKey(journeyId), journeyId, needsConnection: true },
     async signal => {
-      const held = await readJourneyPlan(db, journeyId);
-      if (!held || held.journey.routeComplete) return;
+      const held = await db.withWriteLock(async write => {
+        const plan = await readJourneyPlan(db, journeyId);
+        if (!plan || plan.journey.routeComplete) return null;
+        await write([journeyChange(journeyId, { status: 'generating' })]);
+        return plan;
+      });
+      if (!held) return;
       try {
-        await db.write([journeyChange(journeyId, { status: 'generating' })]);
         await receiveRoute(app, held, signal);
         const plan = await readJourneyPlan(db, journeyId);
         if (!plan || !isWhole(plan)) throw new Failure('unavailable');
@@ -48,8 +63,8 @@ export function resumeRoute(app: Runtime, journeyId: string) {
   );
 }
 
-async function isWorthKeeping(
-  { db }: Runtime,
+async function shouldTakeBack(
+  { db, jobs }: Runtime,
   journeyId: string,
   failure: FailureReason,
 ): Promise<boolean> {
@@ -57,10 +72,11 @@ async function isWorthKeeping(
     readJourneyPlan(db, journeyId),
     readRecordCounts(db, journeyId),
   ]);
-  if (!plan) return false;
+  const resumed = jobs.statuses.getState()[routeJobKey(journeyId)]?.running;
+  if (!plan || resumed) return false;
   const learnerUsedIt =
     record.total > 0 || plan.stops.some(stop => stop.visited);
-  return learnerUsedIt || (plan.days.length > 0 && failure !== 'refused');
+  return !learnerUsedIt && (plan.days.length === 0 || failure === 'refused');
 }
 
 async function generateFirstTime(
@@ -70,11 +86,12 @@ async function generateFirstTime(
 ): Promise<void> {
   const outcome = await resumeRoute(app, journeyId);
   if (outcome.ok || !outcome.failure) return;
-  if (await isWorthKeeping(app, journeyId, outcome.failure)) return;
-  app.transient.setState({
-    returnedDraft: { journeyId, draft, failure: outcome.failure },
+  const { failure } = outcome;
+  await app.db.withWriteLock(async write => {
+    if (!(await shouldTakeBack(app, journeyId, failure))) return;
+    app.transient.setState({ returnedDraft: { journeyId, draft, failure } });
+    await write(journeyRemoval(journeyId));
   });
-  await deleteJourney(app, journeyId);
 }
 
 /** Creates the journey and returns while its route is still on the way. */

@@ -3,6 +3,8 @@ import { Failure, failureReason, type FailureReason } from '../domain/failure';
 
 export interface JobStatus {
   running: boolean;
+  /** Whether the last run reached its end. */
+  succeeded: boolean;
   /** Why the last run failed. Null after a success or a cancellation. */
   failure: FailureReason | null;
 }
@@ -23,6 +25,8 @@ interface RunningJob extends JobOptions {
   stop(failure: FailureReason | null): Promise<unknown>;
 }
 
+type JobFilter = (job: JobOptions) => boolean;
+
 export type Jobs = ReturnType<typeof createJobs>;
 
 /** Work that outlives its screen: one run per key, and each can be stopped and awaited. */
@@ -31,9 +35,10 @@ export function createJobs(online: StoreApi<boolean>) {
     () => ({}),
   );
   const running = new Map<string, RunningJob>();
+  const bars = new Set<{ matches: JobFilter }>();
 
   async function stopWhere(
-    matches: (job: RunningJob) => boolean,
+    matches: JobFilter,
     failure: FailureReason | null = null,
   ) {
     await Promise.all(
@@ -51,7 +56,8 @@ export function createJobs(online: StoreApi<boolean>) {
     work: (signal: AbortSignal) => Promise<T>,
   ): Promise<JobOutcome<T>> {
     const { key } = options;
-    if (running.has(key)) return { ok: false, failure: null };
+    if (running.has(key) || [...bars].some(bar => bar.matches(options)))
+      return { ok: false, failure: null };
 
     const controller = new AbortController();
     let stoppedFor: FailureReason | null = null;
@@ -59,7 +65,11 @@ export function createJobs(online: StoreApi<boolean>) {
     function settle(outcome: JobOutcome<T>) {
       running.delete(key);
       statuses.setState({
-        [key]: { running: false, failure: outcome.ok ? null : outcome.failure },
+        [key]: {
+          running: false,
+          succeeded: outcome.ok,
+          failure: outcome.ok ? null : outcome.failure,
+        },
       });
       return outcome;
     }
@@ -89,7 +99,9 @@ export function createJobs(online: StoreApi<boolean>) {
         return settled;
       },
     });
-    statuses.setState({ [key]: { running: true, failure: null } });
+    statuses.setState({
+      [key]: { running: true, succeeded: false, failure: null },
+    });
     return settled;
   }
 
@@ -97,8 +109,17 @@ export function createJobs(online: StoreApi<boolean>) {
     statuses,
     run,
     cancel: (key: string) => stopWhere(job => job.key === key),
-    cancelForJourney: (journeyId: string) =>
-      stopWhere(job => job.journeyId === journeyId),
+    /** Cancels these jobs, waits for them, and lets none start until `work` has ended. */
+    async whileStopped<T>(matches: JobFilter, work: () => Promise<T>) {
+      const bar = { matches };
+      bars.add(bar);
+      try {
+        await stopWhere(matches);
+        return await work();
+      } finally {
+        bars.delete(bar);
+      }
+    },
     async cancelAll() {
       await stopWhere(() => true);
       statuses.setState({}, true);

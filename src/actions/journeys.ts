@@ -20,8 +20,15 @@ export async function deleteJourney(
   app: Runtime,
   journeyId: string,
 ): Promise<void> {
-  await app.jobs.cancelForJourney(journeyId);
-  const photos = await readJourneyPhotoFiles(app.db, journeyId);
-  await app.db.write(journeyRemoval(journeyId));
+  const { db, jobs } = app;
+  const photos = await jobs.whileStopped(
+    job => job.journeyId === journeyId,
+    () =>
+      db.withWriteLock(async write => {
+        const held = await readJourneyPhotoFiles(db, journeyId);
+        await write(journeyRemoval(journeyId));
+        return held;
+      }),
+  );
   await removeUnusedPhotos(app, pathsOf(photos));
 }

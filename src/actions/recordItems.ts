@@ -1,10 +1,11 @@
+import { Failure } from '../domain/failure';
 import { pathsOf } from '../storage/photoFiles';
 import {
   recordItemMove,
   recordItemRemoval,
   type RecordItemRef,
 } from '../storage/recordItems';
-import { photoQuestionTable } from '../storage/tables';
+import { journeyTable, photoQuestionTable } from '../storage/tables';
 import { removeUnusedPhotos } from './photoFiles';
 import { keptPhotoJobKey } from './photoQuestions';
 import type { Runtime } from './runtime';
@@ -35,5 +36,9 @@ export function moveRecordItems(
   items: RecordItemRef[],
   journeyId: string | null,
 ): Promise<void> {
-  return app.db.write(items.map(item => recordItemMove(item, journeyId)));
+  return app.db.withWriteLock(async write => {
+    if (journeyId && !(await journeyTable.find(app.db, journeyId)))
+      throw new Failure('storageFailed');
+    await write(items.map(item => recordItemMove(item, journeyId)));
+  });
 }

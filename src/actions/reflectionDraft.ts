@@ -4,8 +4,10 @@ import type { Reflection } from '../domain/entities';
 import { failureReason, type FailureReason } from '../domain/failure';
 import { newId } from '../domain/ids';
 import { splitAtLimit } from '../domain/reflectionText';
+import { createTurns } from '../domain/turns';
+import { withCurrentFiling } from '../storage/filing';
 import { reflectionSave, type ReflectionSlot } from '../storage/reflections';
-import { journeyTable } from '../storage/tables';
+import { reflectionTable } from '../storage/tables';
 import type { Runtime } from './runtime';
 
 /** A save follows each pause, and unbroken typing waits no longer than `longest`. */
@@ -19,8 +21,6 @@ export interface DraftState {
   failure: FailureReason | null;
 }
 
-const UNFILED = { journeyId: null, dayId: null, stopId: null };
-
 /** One entry while it is being written. However often it saves, it keeps to one row. */
 export function openReflectionDraft(
   { db }: Runtime,
@@ -33,28 +33,28 @@ export function openReflectionDraft(
     failure: null,
   }));
   let row: Omit<Reflection, 'body' | 'excess' | 'updatedAt'> | null = stored;
-  let lastSave = Promise.resolve(true);
+  const inTurn = createTurns();
   let pause: ReturnType<typeof setTimeout> | undefined;
   let deadline: typeof pause;
 
-  async function newRow() {
-    // A refused route takes its untouched journey along, even from under an open editor.
-    const journey =
-      subject.journeyId && (await journeyTable.find(db, subject.journeyId));
-    const filing = journey ? subject : { ...subject, ...UNFILED };
-    return { ...filing, id: newId(), ...captureTimes() };
+  // Only the text is the editor's. The entry may be moved, or lose its place, while it is open.
+  function store(text: string) {
+    const known = (row ??= { ...subject, id: newId(), ...captureTimes() });
+    return db.withWriteLock(async write => {
+      const current =
+        (await reflectionTable.find(db, known.id)) ??
+        (await withCurrentFiling(db, known));
+      const updatedAt = nowInstant();
+      await write(
+        reflectionSave({ ...current, ...splitAtLimit(text), updatedAt }),
+      );
+    });
   }
 
   async function save(): Promise<boolean> {
     const { text, savedText } = state.getState();
     try {
-      if (text !== savedText) {
-        row ??= await newRow();
-        const updatedAt = nowInstant();
-        await db.write(
-          reflectionSave({ ...row, ...splitAtLimit(text), updatedAt }),
-        );
-      }
+      if (text !== savedText) await store(text);
       state.setState({ savedText: text, failure: null });
       return true;
     } catch (error) {
@@ -67,8 +67,7 @@ export function openReflectionDraft(
     clearTimeout(pause);
     clearTimeout(deadline);
     deadline = undefined;
-    lastSave = lastSave.then(save);
-    return lastSave;
+    return inTurn(save);
   }
 
   return {

@@ -1,8 +1,9 @@
+import { throwIfAborted } from '../domain/abort';
 import { nowInstant } from '../domain/dates';
 import { newId } from '../domain/ids';
 import { reportRequest } from '../domain/report';
-import { readStudy } from '../storage/study';
-import { reportTable } from '../storage/tables';
+import { readStudy, reportReplacement } from '../storage/study';
+import { journeyTable } from '../storage/tables';
 import type { Runtime } from './runtime';
 
 export const reportJobKey = (journeyId: string) => `report:${journeyId}`;
@@ -22,6 +23,7 @@ export function generateReport(app: Runtime, journeyId: string) {
         reportRequest(study, study.record, lang),
         signal,
       );
+      throwIfAborted(signal);
       const report = {
         ...reply,
         id: study.report?.id ?? newId(),
@@ -30,11 +32,10 @@ export function generateReport(app: Runtime, journeyId: string) {
         recordSize: study.record.length,
         generatedAt,
       };
-      await app.db.write([
-        study.report
-          ? reportTable.overwrite(report)
-          : reportTable.insert(report),
-      ]);
+      await app.db.withWriteLock(async write => {
+        if (await journeyTable.find(app.db, journeyId))
+          await write(reportReplacement(report));
+      });
     },
   );
 }

@@ -5,6 +5,7 @@ import type { FailureReason } from '../domain/failure';
 import type { JourneyDraft } from '../domain/journeyDraft';
 import { preferredLanguage } from '../domain/languages';
 import { parseSettings, type Settings } from '../domain/settings';
+import { createTurns, type Turns } from '../domain/turns';
 import type { Services } from '../services';
 import { createDatabase, type Database } from '../storage/database';
 import { createJobs, type Jobs } from './jobs';
@@ -27,6 +28,12 @@ export interface Runtime {
   db: Database;
   reads: QueryClient;
   jobs: Jobs;
+  inTurn: {
+    /** Whatever changes the stored settings. */
+    settings: Turns;
+    /** Whatever removes photo files, or counts on them to stay. Take it before the write lock. */
+    photoFiles: Turns;
+  };
   settings: StoreApi<Settings>;
   online: StoreApi<boolean>;
   today: StoreApi<CalendarDate>;
@@ -66,6 +73,7 @@ export function createRuntime(services: Services): Runtime {
     db,
     reads: createReadCache(db),
     jobs: createJobs(online),
+    inTurn: { settings: createTurns(), photoFiles: createTurns() },
     settings: createStore(() =>
       parseSettings(null, preferredLanguage(services.deviceLanguages())),
     ),

@@ -15,19 +15,21 @@ export async function loadSettings({
 }
 
 /** Shows the change at once, and takes it back if it cannot be stored. */
-export async function changeSettings(
-  { services, settings }: Runtime,
+export function changeSettings(
+  { services, settings, inTurn }: Runtime,
   changes: Partial<Settings>,
 ): Promise<void> {
-  const before = settings.getState();
-  settings.setState(changes);
-  try {
-    await services.keyValues.setItem(
-      SETTINGS_KEY,
-      JSON.stringify(settings.getState()),
-    );
-  } catch (error) {
-    settings.setState(before);
-    throwStorageFailure(error);
-  }
+  return inTurn.settings(async () => {
+    const before = settings.getState();
+    settings.setState(changes);
+    try {
+      await services.keyValues.setItem(
+        SETTINGS_KEY,
+        JSON.stringify(settings.getState()),
+      );
+    } catch (error) {
+      settings.setState(before);
+      throwStorageFailure(error);
+    }
+  });
 }

@@ -1,14 +1,10 @@
 import { inspectRecording, LIMITS } from '@temavia/contract';
 import { obtainPermission } from '../device/obtainPermission';
+import { throwIfAborted } from '../domain/abort';
 import { Failure } from '../domain/failure';
 import type { Latch } from '../domain/latch';
 import type { Runtime } from './runtime';
-import {
-  runTurn,
-  saveTurn,
-  throwIfStopped,
-  type TurnPlan,
-} from './translation';
+import { runTurn, saveTurn, type TurnPlan } from './translation';
 
 export interface Speaker {
   /** Opens when they have finished, or when the phone or the time limit finishes for them. */
@@ -43,7 +39,7 @@ async function sendRecording(
 
   const audio = await files.asUpload(path, 'audio/wav');
   const reply = await api.translateAudio(plan.pair, audio, signal);
-  throwIfStopped(signal);
+  throwIfAborted(signal);
   await saveTurn(app, plan, reply, 'voice');
   return { kind: 'saved' };
 }
@@ -60,7 +56,7 @@ export function takeSpokenTurn(app: Runtime, plan: TurnPlan, speaker: Speaker) {
     // Either answer will do: without it, the speech is recorded.
     await obtainPermission(permissions, 'speechRecognition');
     await speechOutput.stop();
-    throwIfStopped(signal);
+    throwIfAborted(signal);
     if (speaker.finished.isOpen()) return { kind: 'tooShort' };
 
     const listening = await speechInput.listen({
@@ -74,7 +70,7 @@ export function takeSpokenTurn(app: Runtime, plan: TurnPlan, speaker: Speaker) {
     await speaker.finished.wait(LIMITS.recordingSeconds * 1000);
     const wasSlip = Date.now() - startedAt < SLIP_MS;
     const utterance = await listening.stop();
-    throwIfStopped(signal);
+    throwIfAborted(signal);
 
     if (utterance.kind === 'recording')
       return sendRecording(app, plan, recordingPath, signal);

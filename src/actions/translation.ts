@@ -3,9 +3,11 @@ import {
   type LanguagePair,
   type TranslateReply,
 } from '@temavia/contract';
+import { throwIfAborted } from '../domain/abort';
 import { captureTimes } from '../domain/dates';
 import type { Translation } from '../domain/entities';
 import { Failure } from '../domain/failure';
+import { withCurrentFiling } from '../storage/filing';
 import { translationTable } from '../storage/tables';
 import type { Runtime } from './runtime';
 
@@ -30,30 +32,27 @@ export function runTurn<T>(
   );
 }
 
-export function throwIfStopped(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('The turn was stopped');
-}
-
 export function saveTurn(
-  app: Runtime,
+  { db }: Runtime,
   { id, pair, journeyId }: TurnPlan,
   { sourceText, targetText, reading = '' }: TranslateReply,
   input: Translation['input'],
 ): Promise<void> {
-  return app.db.write([
-    translationTable.insert({
-      id,
-      journeyId,
-      ...captureTimes(),
-      sourceLang: pair.source,
-      targetLang: pair.target,
-      sourceText,
-      targetText,
-      reading,
-      input,
-      saved: false,
-    }),
-  ]);
+  const turn: Translation = {
+    id,
+    journeyId,
+    ...captureTimes(),
+    sourceLang: pair.source,
+    targetLang: pair.target,
+    sourceText,
+    targetText,
+    reading,
+    input,
+    saved: false,
+  };
+  return db.withWriteLock(async write =>
+    write([translationTable.insert(await withCurrentFiling(db, turn))]),
+  );
 }
 
 export function translateText(
@@ -69,7 +68,7 @@ export function translateText(
     });
     if (!request.success) throw new Failure('invalid');
     const reply = await app.services.api.translateText(request.data, signal);
-    throwIfStopped(signal);
+    throwIfAborted(signal);
     await saveTurn(app, plan, reply, input);
   });
 }

@@ -22,7 +22,7 @@ export const useOnline = () => useStore(useRuntime().online);
 
 export const useToday = () => useStore(useRuntime().today);
 
-const IDLE: JobStatus = { running: false, failure: null };
+const IDLE: JobStatus = { running: false, succeeded: false, failure: null };
 
 export function useJob(key: string): JobStatus {
   return useStore(

@@ -1,13 +1,21 @@
 import type { ReadArgument, SqlDriver, SqlRow, Statement } from '../device/sql';
 import { Failure, throwStorageFailure } from '../domain/failure';
+import { createTurns } from '../domain/turns';
 import { MIGRATIONS } from './migrations';
+
+type Write = (statements: Statement[]) => Promise<void>;
 
 export interface Database {
   /** Opens and migrates. A database from a newer app is left untouched. */
   open(): Promise<void>;
   read<Row = SqlRow>(sql: string, args?: ReadArgument[]): Promise<Row[]>;
   /** Commits every statement or none, then tells the listeners. */
-  write(statements: Statement[]): Promise<void>;
+  write: Write;
+  /**
+   * For a write that depends on a read: no other commit falls between them. `work` commits
+   * with the `write` that it is given, since `db.write` would wait for it for ever.
+   */
+  withWriteLock<T>(work: (write: Write) => Promise<T>): Promise<T>;
   onCommit(listener: () => void): void;
 }
 
@@ -16,6 +24,13 @@ export function createDatabase(
   migrations = MIGRATIONS,
 ): Database {
   const listeners: (() => void)[] = [];
+  const inTurn = createTurns();
+
+  async function commit(statements: Statement[]) {
+    if (statements.length === 0) return;
+    await driver.write(statements).catch(throwStorageFailure);
+    listeners.forEach(listener => listener());
+  }
 
   const database: Database = {
     async open() {
@@ -36,11 +51,9 @@ export function createDatabase(
     read: <Row>(sql: string, args: ReadArgument[] = []) =>
       driver.read(sql, args).catch(throwStorageFailure) as Promise<Row[]>,
 
-    async write(statements) {
-      if (statements.length === 0) return;
-      await driver.write(statements).catch(throwStorageFailure);
-      listeners.forEach(listener => listener());
-    },
+    write: statements => inTurn(() => commit(statements)),
+
+    withWriteLock: work => inTurn(() => work(commit)),
 
     onCommit: listener => void listeners.push(listener),
   };

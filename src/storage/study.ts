@@ -1,3 +1,4 @@
+import type { Statement } from '../device/sql';
 import type { JourneyPlan, Report } from '../domain/entities';
 import type { RecordItem } from '../domain/record';
 import type { Database } from './database';
@@ -22,3 +23,9 @@ export async function readStudy(
   ]);
   return plan && { ...plan, record, report };
 }
+
+/** Replaces whichever report the journey has by now: a restore may have brought another. */
+export const reportReplacement = (report: Report): Statement[] => [
+  { sql: 'DELETE FROM reports WHERE journeyId = ?', args: [report.journeyId] },
+  reportTable.insert(report),
+];
