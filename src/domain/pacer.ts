@@ -1,3 +1,5 @@
+import { throwIfAborted } from './abort';
+
 const BUSY_MS = 40;
 
 /** Where a stage of the work starts and ends, as shares of the whole. */
@@ -18,7 +20,7 @@ export function createPacer(
       await new Promise<void>(resume => setTimeout(resume, 0));
       lastPause = Date.now();
     }
-    if (signal.aborted) throw new Error('Cancelled');
+    throwIfAborted(signal);
   }
 
   async function each<Item>(

@@ -1,11 +1,20 @@
 export type Turns = ReturnType<typeof createTurns>;
 
-/** Runs work one at a time, in the order asked. Work must not wait for a turn of its own. */
+/**
+ * Runs work one at a time, in the order asked, and in the same tick when nothing is ahead
+ * of it. Work must not wait for another turn of its own queue.
+ */
 export function createTurns() {
-  let last: Promise<unknown> = Promise.resolve();
-  return <T>(work: () => Promise<T>): Promise<T> => {
-    const result = last.then(work);
-    last = result.catch(() => {});
-    return result;
+  const waiting: (() => void)[] = [];
+  let busy = false;
+  return async <T>(work: () => Promise<T>): Promise<T> => {
+    if (busy) await new Promise<void>(wake => waiting.push(wake));
+    busy = true;
+    try {
+      return await work();
+    } finally {
+      busy = waiting.length > 0;
+      waiting.shift()?.();
+    }
   };
 }

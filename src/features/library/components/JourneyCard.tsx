@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/ui/Button';
 import { Touch } from '../../../components/ui/Touch';
 import { timingOf, type LibraryEntry } from '../../../domain/library';
 import { canResume, currentStatus } from '../../../domain/status';
+import { useLiveJourney } from '../../../hooks/useLiveJourney';
 import { useToday } from '../../../hooks/useRuntime';
 import { joinFacts } from '../../../i18n/joinFacts';
 import type { CardActions } from '../useCardActions';
@@ -33,7 +34,7 @@ export const JourneyCard = memo(function JourneyCard({
   const { t } = useTranslation();
   const today = useToday();
   const swiping = useRef(false);
-  const { journey } = entry;
+  const journey = useLiveJourney(entry.journey);
   const timing = timingOf(entry, today);
   const selecting = selected !== undefined;
   const select = () => actions.select(journey.id);
