@@ -9,6 +9,7 @@ import { backupOf, restoreOn } from './phones';
 
 const FOLDER = `${__dirname}/fixtures`;
 const RELEASES = readdirSync(FOLDER).filter(name => /^\d/.test(name));
+const inIdOrder = rows => rows.sort((a, b) => a.id.localeCompare(b.id));
 
 test('this version has fixtures (npx tsx dev/writeFixtures.ts)', () => {
   expect(RELEASES).toContain(version);
@@ -28,9 +29,9 @@ describe.each(RELEASES)('version %s', release => {
       JSON.parse(strFromU8(json)),
     ]);
     expect(written.length).toBeGreaterThanOrEqual(7);
-    expect(await readLibraryRows(phone.app.db)).toMatchObject(
-      Object.fromEntries(written),
-    );
+    const library = await readLibraryRows(phone.app.db);
+    for (const [table, rows] of written)
+      expect(inIdOrder(library[table])).toMatchObject(inIdOrder(rows));
     // Backing up holds every row to today's schemas.
     await backupOf(phone);
   }
