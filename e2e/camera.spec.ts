@@ -7,11 +7,9 @@ import {
   storePlan,
 } from './support/camera';
 import { expect, openApp, restartApp, test } from './support/test';
+import { button } from './support/locators';
 
 test.use(facingSign('latin'));
-
-const button = (scope, name: string) =>
-  scope.getByRole('button', { name, exact: true });
 
 test('acceptance 8: a printed sign is read, answered in the native language and stored with its photo', async ({
   page,

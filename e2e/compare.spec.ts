@@ -1,8 +1,7 @@
 import { addSampleLibrary, journeyCard, scrollDownTo } from './support/library';
 import { planJourney } from './support/planJourney';
 import { expect, openApp, test } from './support/test';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './support/locators';
 
 const cell = (page, section, side) =>
   page

@@ -1,12 +1,12 @@
 import { goTo, seedRecord } from './support/seedRecord';
 import { expect, openApp, restartApp, test } from './support/test';
+import { buttonContaining } from './support/locators';
 
 // Tall enough for the whole list, which draws only what is in view.
 test.use({ viewport: { width: 390, height: 1500 } });
 
-const button = (page, name) => page.getByRole('button', { name });
 const filter = (page, name) => page.getByRole('radio', { name }).click();
-const back = page => button(page, /^Back$/).click();
+const back = page => buttonContaining(page, /^Back$/).click();
 
 async function openKyoto(page) {
   await openApp(page);
@@ -17,18 +17,18 @@ async function openKyoto(page) {
 }
 
 async function move(page, card, destination) {
-  await button(page, `More actions: ${card}`).click();
-  await button(page, 'Move to another journey').click();
+  await buttonContaining(page, `More actions: ${card}`).click();
+  await buttonContaining(page, 'Move to another journey').click();
   await page.getByRole('radio', { name: destination }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 async function remove(page, card, warning, answer = 'Delete') {
   const dialog = page.getByRole('dialog');
-  await button(page, `More actions: ${card}`).click();
-  await button(dialog, 'Delete').click();
+  await buttonContaining(page, `More actions: ${card}`).click();
+  await buttonContaining(dialog, 'Delete').click();
   await expect(dialog).toContainText(warning);
-  await button(dialog, answer).click();
+  await buttonContaining(dialog, answer).click();
   await expect(dialog).toBeHidden();
 }
 
@@ -45,7 +45,7 @@ test('the record lists by day, filters, takes a note offline and asks a kept pho
     /^Day 1 · \w+ 6 April$/,
     /^Before the journey · \w+ 5 April$/,
   ]);
-  await expect(button(page, 'Conversation · 2 turns')).toContainText(
+  await expect(buttonContaining(page, 'Conversation · 2 turns')).toContainText(
     'Is this channel still in use?',
   );
   for (const [name, cards] of Object.entries({
@@ -55,29 +55,29 @@ test('the record lists by day, filters, takes a note offline and asks a kept pho
     Phrases: 1,
   })) {
     await filter(page, name);
-    await expect(button(page, 'More actions:')).toHaveCount(cards);
+    await expect(buttonContaining(page, 'More actions:')).toHaveCount(cards);
   }
 
   const note = page.getByRole('textbox', { name: 'Your note' });
-  await button(page, 'Add a note').click();
+  await buttonContaining(page, 'Add a note').click();
   await note.fill('Moss on the north side');
   await back(page);
-  await button(page, 'Moss on the north side').click();
+  await buttonContaining(page, 'Moss on the north side').click();
   await note.clear();
   await expect(page.getByText('Removed from the record')).toBeVisible();
   await note.fill('Lichen, not moss');
   await back(page);
-  await expect(button(page, 'Lichen, not moss')).toBeVisible();
+  await expect(buttonContaining(page, 'Lichen, not moss')).toBeVisible();
   await expect(page.getByText('Kyoto · 9 items')).toBeVisible();
 
-  await button(page, 'Ask now').click();
+  await buttonContaining(page, 'Ask now').click();
   await expect(page.getByRole('alert')).toHaveText('Needs a connection');
   await context.setOffline(false);
   await page.waitForFunction(() => temavia.app.online.getState());
   expect(await standIn.calls()).toEqual([]);
-  await button(page, 'Ask now').click();
+  await buttonContaining(page, 'Ask now').click();
   await expect(
-    button(page, 'More actions: Photo question · 10:03'),
+    buttonContaining(page, 'More actions: Photo question · 10:03'),
   ).toBeVisible();
   expect(await standIn.calls()).toHaveLength(1);
 });
@@ -92,19 +92,19 @@ test('refiling moves a conversation, a photo with its follow-up and a free note,
   await move(page, 'Photo question', 'Berlin');
   await move(page, 'Note · 21:15', 'Unfiled');
   await expect(page.getByText('Kyoto · 3 items')).toBeVisible();
-  await button(page, 'More actions: Reflection').click();
-  await expect(button(page, 'Delete')).toBeVisible();
-  await expect(button(page, 'Move to another journey')).toBeHidden();
+  await buttonContaining(page, 'More actions: Reflection').click();
+  await expect(buttonContaining(page, 'Delete')).toBeVisible();
+  await expect(buttonContaining(page, 'Move to another journey')).toBeHidden();
 
   await context.setOffline(false);
   await restartApp(page);
-  await button(page, /^Unfiled/).click();
-  await expect(button(page, '1890 survey maps')).toBeVisible();
+  await buttonContaining(page, /^Unfiled/).click();
+  await expect(buttonContaining(page, '1890 survey maps')).toBeVisible();
   await move(page, 'Note', 'Berlin');
   await expect(page.getByText('Nothing is unfiled')).toBeVisible();
   await goTo(page, 'Record', { journeyId: berlin.journey.id });
   await expect(page.getByText('Berlin · 5 items')).toBeVisible();
-  await expect(button(page, 'Who designed it?')).toBeVisible();
+  await expect(buttonContaining(page, 'Who designed it?')).toBeVisible();
 });
 
 test('deleting asks first, and a photo goes with its last question, offline', async ({
@@ -124,7 +124,7 @@ test('deleting asks first, and a photo goes with its last question, offline', as
   expect(await photoFiles()).toBe(4);
   await remove(page, 'Photo question', 'The photo and its question');
   await expect.poll(photoFiles).toBe(2);
-  await expect(button(page, 'From the tower')).toBeVisible();
+  await expect(buttonContaining(page, 'From the tower')).toBeVisible();
 });
 
 test('entries keep their day and time after a flight', async ({
@@ -151,5 +151,7 @@ test('entries keep their day and time after a flight', async ({
     'Record',
     'Monday 1 November',
   ]);
-  await expect(button(page, 'Dusk at the lock')).toContainText('18:00');
+  await expect(buttonContaining(page, 'Dusk at the lock')).toContainText(
+    '18:00',
+  );
 });

@@ -1,7 +1,7 @@
 import { goTo, seedRecord, setDiskFull } from './support/seedRecord';
 import { expect, openApp, restartApp, test } from './support/test';
+import { buttonContaining } from './support/locators';
 
-const button = (page, name) => page.getByRole('button', { name });
 const back = page => page.getByRole('button', { name: 'Back', exact: true });
 const mark = (page, text) => page.getByText(text, { exact: true });
 
@@ -101,17 +101,17 @@ test('a failed write says so and keeps the text, also on leaving', async ({
 
   await back(page).click();
   await expect(page.getByRole('dialog')).toContainText('Leave without saving?');
-  await button(page, 'Cancel').click();
+  await buttonContaining(page, 'Cancel').click();
   await expect(entry).toHaveValue('sluice gate');
 
   await setDiskFull(page, false);
-  await button(page, 'Retry').click();
+  await buttonContaining(page, 'Retry').click();
   await expect(mark(page, 'Saved')).toBeVisible();
 
   await setDiskFull(page, true);
   await entry.fill('given up');
   await back(page).click();
-  await button(page, 'Leave').click();
+  await buttonContaining(page, 'Leave').click();
   await expect(entry).toBeHidden();
   expect(await stored()).toEqual([{ body: 'sluice gate', excess: '' }]);
 });

@@ -3,6 +3,7 @@ import { generateButton, pickCity, planJourney } from './support/planJourney';
 import { openRoute, seedPlan } from './support/route';
 import { expect, openApp, restartApp, test } from './support/test';
 import { translateTyped } from './support/translate';
+import { button } from './support/locators';
 
 const SECTIONS = [
   'Discoveries',
@@ -12,7 +13,6 @@ const SECTIONS = [
   'Summary',
 ];
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const section = (page, name) => page.getByRole('region', { name });
 const storedReports = page =>
   page.evaluate(() => temavia.app.db.read('SELECT * FROM reports'));

@@ -3,18 +3,17 @@ import { journeyCard } from './support/library';
 import { planJourney } from './support/planJourney';
 import { openRoute, seedPlan, unpin } from './support/route';
 import { expect, openApp, restartApp, test } from './support/test';
+import { buttonContaining } from './support/locators';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name });
 const visitedBoxes = (page: Page) =>
   page.getByRole('checkbox', { name: 'Visited' });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
 const selectedTab = (page: Page) => page.getByRole('tab', { selected: true });
-const goBack = (page: Page) => button(page, /^Back$/).click();
+const goBack = (page: Page) => buttonContaining(page, /^Back$/).click();
 
 async function pickFromMenu(page: Page, item: string) {
-  await button(page, 'More actions').click();
+  await buttonContaining(page, 'More actions').click();
   await page.getByRole('dialog').getByRole('button', { name: item }).click();
 }
 
@@ -64,16 +63,16 @@ test('acceptance 4: a cut keeps the stops, and Resume completes the route', asyn
   await visitedBoxes(page).first().click();
   await context.setOffline(true);
   await expect(shown(page, 'Needs a connection')).toBeVisible();
-  await button(page, 'More actions').click();
-  await expect(button(page, 'Edit stops')).toBeDisabled();
-  await button(page, /^Close$/).click();
+  await buttonContaining(page, 'More actions').click();
+  await expect(buttonContaining(page, 'Edit stops')).toBeDisabled();
+  await buttonContaining(page, /^Close$/).click();
 
   await context.setOffline(false);
   await standIn.setFaults({ cutAfterStops: null });
-  await button(page, 'Resume generation').click();
+  await buttonContaining(page, 'Resume generation').click();
   await expect(visitedBoxes(page)).toHaveCount(6);
   await expect(visitedBoxes(page).first()).toBeChecked();
-  await expect(button(page, 'Resume generation')).toBeHidden();
+  await expect(buttonContaining(page, 'Resume generation')).toBeHidden();
   await goBack(page);
   await expect(shown(page, /^Active$/)).toBeVisible();
 });
@@ -90,7 +89,7 @@ test('a stop that arrives above does not move what is being read', async ({
   );
   await standIn.setFaults({ hold: true });
   await openRoute(page, journey.id);
-  await button(page, 'Resume generation').click();
+  await buttonContaining(page, 'Resume generation').click();
   await expect(shown(page, 'Writing this stop')).toBeVisible();
   const heading = page.getByRole('heading', { name: days[1].theme });
   await heading.evaluate(element => element.scrollIntoView());
@@ -115,7 +114,7 @@ test('killed after two stops, the app offers Resume and asks nothing by itself',
   await expect(shown(page, /^Partial/)).toBeVisible();
   await journeyCard(page, 'Kyoto').click();
 
-  await expect(button(page, 'Resume generation')).toBeVisible();
+  await expect(buttonContaining(page, 'Resume generation')).toBeVisible();
   await expect(visitedBoxes(page)).toHaveCount(2);
   await expect(shown(page, /Writing this stop|Planning this day/)).toHaveCount(
     0,
@@ -130,13 +129,13 @@ test('acceptance 5: three ticks show as 3/6 on the card', async ({
   const { stops } = await seedPlan(page);
   await context.setOffline(true);
   await journeyCard(page, 'Kyoto').click();
-  await expect(button(page, /^Report$/)).toBeDisabled();
+  await expect(buttonContaining(page, /^Report$/)).toBeDisabled();
 
   for (const index of [0, 1, 2]) {
     await visitedBoxes(page).nth(index).click();
     await expect(visitedBoxes(page).nth(index)).toBeChecked();
   }
-  await expect(button(page, /^Report$/)).toBeEnabled();
+  await expect(buttonContaining(page, /^Report$/)).toBeEnabled();
   await goBack(page);
   await expect(shown(page, '3/6 stops')).toBeVisible();
 
@@ -189,7 +188,7 @@ test('offline, a prompt and a stop take writing, and the map finds the way', asy
   const { journey, days, stops } = await seedPlan(page, {}, 0, plan =>
     unpin(plan.stops[1]),
   );
-  const pins = button(page, /^Stop \d/);
+  const pins = buttonContaining(page, /^Stop \d/);
   await context.setOffline(true);
   await openRoute(page, journey.id);
   await expect(shown(page, 'Location not confirmed')).toHaveCount(1);
@@ -199,13 +198,13 @@ test('offline, a prompt and a stop take writing, and the map finds the way', asy
     [days[0].reflectionPrompts[0], 'The lanes ignore the grid.'],
     [`Write a note · ${stops[0].placeName}`, 'sluice gate'],
   ]) {
-    await button(page, opener).click();
+    await buttonContaining(page, opener).click();
     await page.getByRole('textbox').fill(words);
     await goBack(page);
-    await expect(button(page, words)).toBeVisible();
+    await expect(buttonContaining(page, words)).toBeVisible();
   }
-  await expect(button(page, 'Record · 2')).toBeVisible();
-  await button(page, `Open in Maps · ${stops[1].placeName}`).click();
+  await expect(buttonContaining(page, 'Record · 2')).toBeVisible();
+  await buttonContaining(page, `Open in Maps · ${stops[1].placeName}`).click();
   await expect(
     shown(page, `searches its maps app for ${stops[1].placeName}`),
   ).toBeVisible();
@@ -218,14 +217,17 @@ test('offline, a prompt and a stop take writing, and the map finds the way', asy
   await page.getByRole('tab', { name: 'All days' }).click();
   await expect(pins).toHaveText(['1', '3', '4', '5', '6']);
   await page.getByRole('tab', { name: 'Day 2' }).click();
-  await button(page, /^Stop 6/).click();
+  await buttonContaining(page, /^Stop 6/).click();
   await visitedBoxes(page).click();
   await expect(shown(page, '1/6 stops')).toBeVisible();
 
-  await button(page, stops[5].title).click();
+  await buttonContaining(page, stops[5].title).click();
   await expect(shown(page, stops[5].activity)).toBeInViewport();
   await expect(visitedBoxes(page).last()).toBeChecked();
-  await button(page, `Ask with the camera · ${stops[5].placeName}`).click();
+  await buttonContaining(
+    page,
+    `Ask with the camera · ${stops[5].placeName}`,
+  ).click();
   await expect(selectedTab(page)).toHaveText('Camera');
 });
 
@@ -236,11 +238,11 @@ test('plans change: stops move, go and come, online and offline', async ({
   const { journey, stops } = await seedPlan(page);
   const [first, second, third, ...dayTwo] = stops.map(stop => stop.placeName);
   async function addStop(day: number, name: string) {
-    await button(page, `Add a stop · Day ${day}`).click();
-    await button(page, /^Add$/).click();
+    await buttonContaining(page, `Add a stop · Day ${day}`).click();
+    await buttonContaining(page, /^Add$/).click();
     await expect(shown(page, 'Enter the name of a place.')).toBeVisible();
     await page.getByRole('textbox').fill(name);
-    await button(page, /^Add$/).click();
+    await buttonContaining(page, /^Add$/).click();
   }
   await openRoute(page, journey.id);
   await pickFromMenu(page, 'Edit stops');
@@ -248,14 +250,14 @@ test('plans change: stops move, go and come, online and offline', async ({
   await addStop(2, ' kyoto railway museum ');
   await expect(shown(page, 'Pinned on the map')).toBeVisible();
   await context.setOffline(true);
-  await button(page, `Move down: ${first}`).click();
-  await button(page, `Remove: ${third}`).click();
-  await button(page, /^Remove$/).click();
+  await buttonContaining(page, `Move down: ${first}`).click();
+  await buttonContaining(page, `Remove: ${third}`).click();
+  await buttonContaining(page, /^Remove$/).click();
   await addStop(1, '京都府立植物園');
   await expect(shown(page, 'Finding one needs a connection')).toBeVisible();
   await context.setOffline(false);
-  await button(page, 'Find its pin').click();
-  await expect(button(page, 'Find its pin')).toBeHidden();
+  await buttonContaining(page, 'Find its pin').click();
+  await expect(buttonContaining(page, 'Find its pin')).toBeHidden();
 
   await goBack(page);
   await expect(visitedBoxes(page)).toHaveCount(7);
@@ -280,7 +282,7 @@ test('offline, the menu moves the dates, completes, reopens and deletes', async 
 
   await pickFromMenu(page, 'Move start date');
   await page.getByRole('radio', { name: 'Monday 13 April' }).click();
-  await button(page, /^Done$/).click();
+  await buttonContaining(page, /^Done$/).click();
   await expect(shown(page, 'Day 2 · Tuesday 14 April')).toBeVisible();
 
   await pickFromMenu(page, 'Mark completed');
@@ -289,7 +291,7 @@ test('offline, the menu moves the dates, completes, reopens and deletes', async 
   await expect(shown(page, /2\/6 stops$/)).toBeVisible();
 
   await pickFromMenu(page, 'Delete');
-  await button(page, 'Cancel').waitFor();
-  await button(page, /^Delete/).click();
+  await buttonContaining(page, 'Cancel').waitFor();
+  await buttonContaining(page, /^Delete/).click();
   await expect(shown(page, 'No journeys yet')).toBeVisible();
 });

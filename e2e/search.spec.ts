@@ -1,10 +1,10 @@
 import { goTo, seedRecord } from './support/seedRecord';
 import { expect, openApp, test } from './support/test';
+import { buttonContaining } from './support/locators';
 
 test.use({ viewport: { width: 390, height: 1500 } });
 
-const button = (page, name) => page.getByRole('button', { name });
-const back = page => button(page, /^Back$/).click();
+const back = page => buttonContaining(page, /^Back$/).click();
 const frontScreen = page =>
   page.evaluate(() => temavia.navigation.getCurrentRoute());
 
@@ -14,12 +14,12 @@ test('from the Library, offline, every kind of result is marked and opens', asyn
 }) => {
   await openApp(page);
   const { kyoto, berlin } = await seedRecord(page);
-  await button(page, 'Search').click();
+  await buttonContaining(page, 'Search').click();
   await context.setOffline(true);
   const field = page.getByRole('searchbox');
 
   await field.pressSequentially('SLUICE kyōto');
-  const reflection = button(page, 'behind the temple');
+  const reflection = buttonContaining(page, 'behind the temple');
   await expect(reflection.getByTestId('match')).toHaveText(['sluice', 'Kyoto']);
   await reflection.click();
   await page
@@ -44,7 +44,7 @@ test('from the Library, offline, every kind of result is marked and opens', asyn
     ['nijo', castle.title, { name: 'Route', params: { stopId: castle.id } }],
   ] as const) {
     await field.fill(query);
-    await button(page, result).click();
+    await buttonContaining(page, result).click();
     await expect.poll(() => frontScreen(page)).toMatchObject(screen);
     await back(page);
     await expect(field).toHaveValue(query);
@@ -65,22 +65,22 @@ test('a search within a record keeps to it, shows more, and can widen', async ({
     });
   }, berlin.journey.id);
   await goTo(page, 'Record', { journeyId: berlin.journey.id });
-  await button(page, 'Search this record').click();
+  await buttonContaining(page, 'Search this record').click();
   const field = page.getByRole('searchbox');
 
   await field.fill('%');
-  await expect(button(page, 'Rent rose')).toHaveCount(5);
-  await button(page, 'Show more').click();
-  await expect(button(page, 'Rent rose')).toHaveCount(7);
-  await expect(button(page, 'Show more')).toBeHidden();
+  await expect(buttonContaining(page, 'Rent rose')).toHaveCount(5);
+  await buttonContaining(page, 'Show more').click();
+  await expect(buttonContaining(page, 'Rent rose')).toHaveCount(7);
+  await expect(buttonContaining(page, 'Show more')).toBeHidden();
 
   await field.fill('gravel raked');
   await expect(page.getByText('Nothing found')).toBeVisible();
-  await button(page, 'Search the whole library').click();
-  await expect(button(page, 'south gate')).toBeVisible();
+  await buttonContaining(page, 'Search the whole library').click();
+  await expect(buttonContaining(page, 'south gate')).toBeVisible();
 
   await field.fill('x'.repeat(201));
   await expect(page.getByText('This search is too long')).toBeVisible();
-  await button(page, 'Clear search').click();
+  await buttonContaining(page, 'Clear search').click();
   await expect(page.getByText('What are you looking for?')).toBeVisible();
 });

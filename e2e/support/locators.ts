@@ -1,0 +1,9 @@
+import type { Locator, Page } from '@playwright/test';
+
+export const button = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
+
+export const buttonContaining = (
+  scope: Page | Locator,
+  name: string | RegExp,
+) => scope.getByRole('button', { name });
