@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useRef } from 'react';
@@ -7,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenFrame } from '../../../components/frame/ScreenFrame';
 import { TitleBar } from '../../../components/frame/TitleBar';
-import { confirm } from '../../../components/popups/dialogs';
+import { useDiscardQuestion } from '../../../components/popups/useDiscardQuestion';
 import { AppText } from '../../../components/ui/AppText';
 import { Block } from '../../../components/ui/Block';
 import { IconButton } from '../../../components/ui/Button';
@@ -36,7 +35,6 @@ export function PhotoView({
   onMenu,
 }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const uiLang = useSetting('uiLang');
   const animated = !useReducedMotion();
   const followUp = useFollowUp(first);
@@ -56,18 +54,11 @@ export function PhotoView({
     scroller.current?.scrollTo({ y: y - SPACE.m, animated });
   }
 
-  usePreventRemove(
-    followUp.text.trim() !== '' && !followUp.running,
-    async ({ data }) => {
-      const mayLeave = await confirm({
-        title: t('camera.discardQuestion.title'),
-        message: t('camera.discardQuestion.message'),
-        confirmLabel: t('camera.discard'),
-        destructive: true,
-      });
-      if (mayLeave) navigation.dispatch(data.action);
-    },
-  );
+  useDiscardQuestion(followUp.text.trim() !== '' && !followUp.running, {
+    title: t('camera.discardQuestion.title'),
+    message: t('camera.discardQuestion.message'),
+    confirmLabel: t('camera.discard'),
+  });
 
   return (
     <ScreenFrame

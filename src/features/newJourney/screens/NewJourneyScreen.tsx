@@ -1,13 +1,14 @@
 import { LIMITS, topicSchema } from '@temavia/contract';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { startJourney } from '../../../actions/generation';
+import { useDiscardQuestion } from '../../../components/popups/useDiscardQuestion';
 import { usePickers } from '../../../components/popups/usePickers';
 import { useAction } from '../../../hooks/useAction';
 import { useRuntime, useSetting, useToday } from '../../../hooks/useRuntime';
 import type { StackScreenProps } from '../../../navigation/types';
 import { useCityChoice } from '../useCityChoice';
-import { useDiscardQuestion } from '../useDiscardQuestion';
 import { NewJourneyView, type Answers } from './NewJourneyScreen.view';
 
 const DEFAULT_DAYS = 3;
@@ -16,6 +17,7 @@ export function NewJourneyScreen({
   navigation,
   route: { params },
 }: StackScreenProps<'NewJourney'>) {
+  const { t } = useTranslation();
   const { transient } = useRuntime();
   const { pickProfile } = usePickers();
   const [returned] = useState(
@@ -39,7 +41,11 @@ export function NewJourneyScreen({
     if (returned) transient.setState({ returnedDraft: null });
   }, [returned, transient]);
 
-  useDiscardQuestion(answers.topic.trim() !== (params?.topic ?? ''));
+  useDiscardQuestion(answers.topic.trim() !== (params?.topic ?? ''), {
+    title: t('newJourney.discard.title'),
+    message: t('newJourney.discard.message'),
+    confirmLabel: t('newJourney.discard.confirm'),
+  });
 
   const changeProfile = useAction(async () => {
     const profile = await pickProfile(answers.profile);
