@@ -1,5 +1,6 @@
 import { passageSchema, type Language } from '@temavia/contract';
 import { z } from 'zod';
+import { FORMS_OF_ADDRESS } from './formsOfAddress';
 import { LANGUAGE_NAMES } from './languageNames';
 
 export interface ReportInputItem {
@@ -62,7 +63,7 @@ Rules:
 - Keep the sources apart in your wording: "you noted" for a note, "in a conversation" for a translation, "according to an AI photo answer" for a photo. Never present an AI answer as the learner's thought or as established fact. A guess of theirs stays a guess.
 - Be specific: use their own details and terms. No praise, no travel-brochure phrases, and no point made twice. Pass over small talk and errands unless they bear on the topic or are all there is.
 - A thin record gets a short report, with one entry in each section, never a padded one. No section is ever empty.
-- Write in ${language}, whatever the languages of the record, and address the learner directly and politely. Use plain text with no Markdown or numbering. Ids go in "evidence" only, never in a sentence.
+- Write in ${language}, whatever the languages of the record, and address the learner ${FORMS_OF_ADDRESS[nativeLang]}. Use plain text with no Markdown or numbering. Ids go in "evidence" only, never in a sentence.
 - The whole report is at most 450 words, or 900 characters in Chinese, Japanese or Korean.
 
 Reply with one JSON object and nothing else, with these keys in this order:

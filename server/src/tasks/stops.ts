@@ -1,5 +1,6 @@
 import { passageSchema } from '@temavia/contract';
 import { z } from 'zod';
+import { FORMS_OF_ADDRESS } from './formsOfAddress';
 import { LANGUAGE_NAMES } from './languageNames';
 import { PROFILE_BRIEFS } from './profiles';
 import { fewPassages, keyedSchema, type Trip } from './trip';
@@ -43,7 +44,7 @@ The JSON you receive gives the "city", the "topic" and one day of the course: it
 - ${PROFILE_BRIEFS[profile].activities}
 - State only what you are sure of. Invent no events, exhibits, people, prices or opening hours. If you know little of a place, have the learner find out by looking.
 - Say when access usually needs booking or permission, or the place may be shut on this "date", and what can be studied from outside. Never suggest trespassing or intruding on residents or worshippers.
-- Write in ${LANGUAGE_NAMES[nativeLang]}, addressing the learner politely, as plain text with no Markdown. Lengths are given for English; say as much in any language.
+- Write in ${LANGUAGE_NAMES[nativeLang]}, and address the learner ${FORMS_OF_ADDRESS[nativeLang]}. Use plain text with no Markdown. Lengths are given for English; say as much in any language.
 
 Reply with one JSON object on one line and nothing else. Its first key is "accepted": true, also for hard subjects of study. It is false only when the request seeks help to do harm; then leave the texts empty. Then, under the "key" of each of the "stopsToWrite", an object with:
 "title": what is learned here, not the place's name, in up to 7 words.

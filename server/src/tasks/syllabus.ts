@@ -5,6 +5,7 @@ import {
   textUpTo,
 } from '@temavia/contract';
 import { z } from 'zod';
+import { FORMS_OF_ADDRESS } from './formsOfAddress';
 import { LANGUAGE_NAMES } from './languageNames';
 import { PROFILE_BRIEFS } from './profiles';
 import { fewPassages, keyedSchema, type Trip } from './trip';
@@ -53,7 +54,7 @@ The course:
 - Mind each "date". Many museums close on Mondays, and archives, labs and offices at weekends; follow local custom and the season.
 - Name only specific places that you are sure exist in this city today, and each only once in the whole route. When you run short, take a real street, square or riverbank, never a plausible name. Invent no events, exhibitions, people or opening hours.
 
-Write in ${language}, whatever the language of the topic, as plain text with no Markdown. Lengths are given for English; say as much in any language.
+Write in ${language}, whatever the language of the topic, and address the learner ${FORMS_OF_ADDRESS[nativeLang]}. Use plain text with no Markdown. Lengths are given for English; say as much in any language.
 
 Reply with one JSON object on one line and nothing else. Its first key is "accepted": true, also for war, crime, religion, sexuality and other hard subjects of study. It is false only when the topic seeks help to do harm; then leave the texts empty. Then, under the "key" of each of the "daysToPlan", an object with:
 "theme": the day's idea, in up to 6 words.
