@@ -60,7 +60,7 @@ const WORDING: Localized<Wording> = {
     read: text =>
       `사진에 적힌 글은 ${text}입니다. 이 장소를 설명하는 안내판이나 명판으로 보이니, 아래쪽 가장자리에서 누가 언제 세웠는지 찾아보세요.`,
     noText:
-      '이 사진에서는 글자를 읽지 못했고, 임시 모델은 그림을 볼 수 없습니다. 설명판이나 머릿돌이 나오게 다시 찍어 보세요.',
+      '이 사진에서는 글자를 읽지 못했고, 임시 모델은 이미지를 볼 수 없습니다. 설명판이나 머릿돌이 나오게 다시 찍어 보세요.',
     around: year => `적힌 글에 따르면 ${year}년경`,
     undated: '미상: 연도를 읽지 못함',
     tiedTo: topic =>
@@ -83,12 +83,12 @@ const WORDING: Localized<Wording> = {
       'Ce qu’un lieu choisit de signaler montre ce qu’il veut garder en mémoire.',
   },
   de: {
-    asked: question => `Ihre Frage: ${question}`,
+    asked: question => `Deine Frage: ${question}`,
     followUp: 'Dies ergänzt die vorige Antwort.',
     read: text =>
-      `Auf Ihrem Foto steht ${text}, was auf eine Tafel zur Erläuterung des Ortes hindeutet. Am unteren Rand steht oft, wer sie wann angebracht hat.`,
+      `Auf deinem Foto steht ${text}, was auf eine Tafel zur Erläuterung des Ortes hindeutet. Am unteren Rand steht oft, wer sie wann angebracht hat.`,
     noText:
-      'Auf diesem Foto wurde kein Text erkannt, und das simulierte Modell sieht keine Bilder. Versuchen Sie es mit einem Schild oder Datumsstein im Bild.',
+      'Auf diesem Foto wurde kein Text erkannt, und das simulierte Modell sieht keine Bilder. Versuch es mit einem Schild oder Datumsstein im Bild.',
     around: year => `Um ${year}, der Inschrift nach`,
     undated: 'Ungewiss: keine Jahreszahl lesbar',
     tiedTo: topic =>

@@ -34,9 +34,9 @@ export const REPORT_WORDING: Localized<ReportWording> = {
   zh: {
     note: text => `你记下了：${text}`,
     translation: text => `一次交谈中提到：${text}`,
-    photo: text => `据AI对照片的回答：${text}`,
+    photo: text => `根据 AI 对照片的回答：${text}`,
     visited: places => `你走访了${places.join('、')}。`,
-    quietDay: '目前的记录都不是在这一天留下的。',
+    quietDay: '这一天还没有留下记录。',
     compare: (first, second) =>
       `不妨把${first}与${second}放在一起读，看看两者能否相互解释。`,
     leadsOn: (text, topic) => `${text}或许能把你从${topic}引向日常生活史。`,
@@ -52,7 +52,7 @@ export const REPORT_WORDING: Localized<ReportWording> = {
     translation: text => `会話の中に${text}というやり取りがありました。`,
     photo: text => `写真へのAIの回答には${text}とあります。`,
     visited: places => `${places.join('、')}を訪れました。`,
-    quietDay: 'これまでの記録は、この日以外のものです。',
+    quietDay: 'この日の記録はまだありません。',
     compare: (first, second) =>
       `${first}と${second}を並べ、一方が他方を説明していないか考えてみましょう。`,
     leadsOn: (text, topic) =>
@@ -69,7 +69,7 @@ export const REPORT_WORDING: Localized<ReportWording> = {
     translation: text => `대화에서 이런 말이 오갔습니다: ${text}`,
     photo: text => `사진에 대한 AI의 답변입니다: ${text}`,
     visited: places => `${places.join(', ')}에 다녀왔습니다.`,
-    quietDay: '지금까지의 기록은 모두 다른 날에 남긴 것입니다.',
+    quietDay: '이날 남긴 기록은 아직 없습니다.',
     compare: (first, second) =>
       `${first}에 비추어 ${second}의 의미를 다시 생각해 보세요.`,
     leadsOn: (text, topic) =>
@@ -79,12 +79,13 @@ export const REPORT_WORDING: Localized<ReportWording> = {
       `${topic}에 대한 기록에는 아직 누구의 관점이 빠져 있을까요?`,
     ],
     summary: (topic, city, items) =>
-      `${city}에서 ${topic}에 대해 공부하고 기록 ${items}건을 남겼습니다. 기록에는 현장에서 주목한 것이 담겨 있습니다. 다음 단계는 다른 자료와 견주어 확인하는 것입니다.`,
+      `${city}에서 ${topic}에 대해 공부하고 기록 ${items}개를 남겼습니다. 기록에는 현장에서 주목한 것이 담겨 있습니다. 다음 단계는 다른 자료와 견주어 확인하는 것입니다.`,
   },
   fr: {
     note: text => `Vous avez noté\u00a0: ${text}`,
     translation: text => `Une conversation a porté sur ceci\u00a0: ${text}`,
-    photo: text => `Selon une réponse de l’IA à une photo\u00a0: ${text}`,
+    photo: text =>
+      `Selon une réponse de l’IA à une question photo\u00a0: ${text}`,
     visited: places => `Sur votre parcours\u00a0: ${places.join(', ')}.`,
     quietDay: 'Votre carnet ne contient encore rien pour cette journée.',
     compare: (first, second) =>
@@ -99,20 +100,20 @@ export const REPORT_WORDING: Localized<ReportWording> = {
       `Vous avez exploré ${city} à travers le thème ${topic} et gardé ${items} ${items === 1 ? 'élément' : 'éléments'} dans votre carnet. On y voit ce qui a retenu votre attention sur place. Reste à le confronter à d’autres sources.`,
   },
   de: {
-    note: text => `Sie haben notiert: ${text}`,
+    note: text => `Du hast notiert: ${text}`,
     translation: text => `In einem Gespräch ging es darum: ${text}`,
     photo: text => `Laut einer KI-Antwort zu einem Foto: ${text}`,
     visited: places => `Besucht: ${places.join(', ')}.`,
-    quietDay: 'Ihre bisherigen Einträge stammen nicht von diesem Tag.',
+    quietDay: 'Von diesem Tag gibt es noch keine Einträge.',
     compare: (first, second) =>
-      `Lesen Sie ${first} neben ${second} und prüfen Sie, ob eines das andere erklärt.`,
+      `Lies ${first} neben ${second} und prüfe, ob eines das andere erklärt.`,
     leadsOn: (text, topic) =>
       `${text} könnte vom Thema ${topic} zur Alltagsgeschichte führen.`,
     openQuestions: (topic, city) => [
-      `Was von dem, was Sie zum Thema ${topic} gesehen haben, gibt es nur in ${city}?`,
-      `Wessen Sicht auf das Thema ${topic} fehlt in Ihren Aufzeichnungen noch?`,
+      `Welche deiner Beobachtungen zum Thema ${topic} gelten nur für ${city}?`,
+      `Wessen Sicht auf das Thema ${topic} fehlt in deinem Journal noch?`,
     ],
     summary: (topic, city, items) =>
-      `Sie haben in ${city} das Thema ${topic} erkundet und ${items} ${items === 1 ? 'Eintrag' : 'Einträge'} festgehalten. Das zeigt, was Ihnen vor Ort auffiel; nun gilt es, dies an anderen Quellen zu prüfen.`,
+      `Du hast in ${city} das Thema ${topic} erkundet und ${items} ${items === 1 ? 'Eintrag' : 'Einträge'} festgehalten. Das zeigt, was dir vor Ort aufgefallen ist. Prüfe es als Nächstes an anderen Quellen.`,
   },
 };

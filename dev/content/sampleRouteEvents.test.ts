@@ -7,8 +7,11 @@ import {
 } from '@temavia/contract';
 import { describe, expect, test } from 'vitest';
 import { boxAround } from '../../server/src/places/boxes';
+import { TOPICS } from '../samples/fieldwork';
 import { amsterdam } from './cities/amsterdam';
+import { berlin } from './cities/berlin';
 import { kyoto } from './cities/kyoto';
+import { paris } from './cities/paris';
 import { SAMPLE_CITIES } from './cities/sampleCities';
 import { localized } from './localized';
 import { sampleRouteEvents } from './sampleRouteEvents';
@@ -32,7 +35,7 @@ const SIGN_OF = {
   ja: /ましょう/,
   ko: /세요/,
   fr: /\bles?\b/,
-  de: /\bSie\b/,
+  de: /\bdu\b/,
 };
 
 function route(city, { nativeLang = 'en', ...choices } = {}) {
@@ -80,6 +83,21 @@ describe.each(LANGUAGES)('in %s', nativeLang => {
     );
   });
 
+  test('the sample library’s journeys share no objective or prompt', () => {
+    const texts = [
+      [berlin, TOPICS.memory],
+      [amsterdam, TOPICS.water],
+      [paris, TOPICS.revolution],
+    ]
+      .flatMap(
+        ([city, topic]) =>
+          route(city, { nativeLang, topic: topic[nativeLang] }).days,
+      )
+      .flatMap(day => [...day.objectives, ...day.reflectionPrompts]);
+
+    expect(new Set(texts).size).toBe(3 * 7 * 4);
+  });
+
   test('each profile gets its own advice on each day', () => {
     const openers = PROFILES.flatMap(
       profile => route(kyoto, { nativeLang, profile }).stops,
@@ -123,7 +141,9 @@ test.each([
   expect(route(kyoto, { topic }).days[0].theme).toBe(
     'A capital drawn on a grid',
   );
-  expect(route(amsterdam, { topic }).days[0].theme).toMatch(/^First bearings/);
+  expect(route(amsterdam, { topic }).days[0].theme).toMatch(
+    / · The medieval centre$/,
+  );
 });
 
 test('a namesake of a sample city gets no pins', () => {

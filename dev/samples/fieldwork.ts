@@ -26,7 +26,7 @@ export const NOTES = {
     'The gap between moat and street really does widen. Two surveys, eight centuries apart, on one pavement.|护城河与马路之间的距离真的越来越宽。相隔八百年的两次测量，留在同一条人行道上。|堀と通りの間隔は本当に広がっていく。八百年離れた二つの測量が、一つの歩道に残っている。|해자와 도로 사이가 정말 점점 벌어진다. 800년 간격의 두 측량이 한 보도에 남아 있다.|L’écart entre la douve et la rue s’élargit vraiment. Deux arpentages, à huit siècles d’écart, sur un même trottoir.|Der Abstand zwischen Graben und Straße wächst tatsächlich. Zwei Vermessungen, acht Jahrhunderte auseinander, auf einem Gehweg.',
   ),
   piles: localized(
-    'I expected dikes and found foundations. The palace stands on wooden piles that last only while they stay wet.|我以为会看到堤坝，看到的却是地基。王宫立在木桩上，而木桩只有泡在水里才不会腐烂。|堤防を見に来て、基礎に出会った。王宮を支える木の杭は、水に浸かっている間だけ腐らない。|제방을 기대했는데 기초를 보았다. 왕궁을 받치는 나무 말뚝은 젖어 있어야만 썩지 않는다.|J’attendais des digues, j’ai trouvé des fondations. Le palais repose sur des pieux de bois qui ne durent que mouillés.|Ich erwartete Deiche und fand Fundamente. Der Palast steht auf Holzpfählen, die nur halten, solange sie nass bleiben.',
+    'I expected dikes and found foundations. The palace stands on wooden piles that last only while they stay wet.|我以为会看到堤坝，看到的却是地基。王宫立在木桩上，而木桩只有泡在水里才不会腐烂。|堤防を見に来て、基礎に出会った。王宮を支える木の杭は、水に浸かっている間だけ腐らない。|제방을 기대했는데 기초를 보았다. 왕궁을 받치는 나무 말뚝은 젖어 있어야만 썩지 않는다.|J’attendais des digues, j’ai trouvé des fondations. Le palais repose sur des pieux de bois qui ne se conservent que sous l’eau.|Ich hatte Deiche erwartet und habe Fundamente gefunden. Der Palast steht auf Holzpfählen, die nur halten, solange sie nass bleiben.',
   ),
   canals: localized(
     'The canal ring was a drainage scheme and a land sale at once. The plots paid for the digging.|运河带既是排水工程，也是一场土地买卖。卖地的钱支付了开挖的费用。|環状運河は排水事業であり、宅地分譲でもあった。区画の代金が掘削費をまかなった。|운하 지구는 배수 사업이자 토지 분양이었다. 땅값으로 굴착 비용을 댔다.|La ceinture de canaux fut à la fois un drainage et un lotissement. Les parcelles ont payé le creusement.|Der Grachtengürtel war Entwässerung und Landverkauf zugleich. Die Parzellen bezahlten den Aushub.',
@@ -35,7 +35,7 @@ export const NOTES = {
     'A gardener told me that the sluices used to flush the canals at night, while the city slept.|一位园丁告诉我，过去人们趁全城入睡时开闸，给运河换水。|庭師によると、かつては街が眠る夜の間に水門を動かし、運河の水を入れ替えていたそうだ。|정원사의 말로는 예전에는 도시가 잠든 밤에 수문을 열어 운하의 물을 갈았다고 한다.|Un jardinier m’a raconté que les écluses rinçaient autrefois les canaux la nuit, pendant que la ville dormait.|Ein Gärtner erzählte mir, dass die Schleusen die Grachten früher nachts spülten, während die Stadt schlief.',
   ),
   souvenirs: localized(
-    'I expected speeches and found souvenirs. The stones of the Bastille were carved into models within a year.|我以为会看到演说，看到的却是纪念品。不到一年，巴士底狱的石块就被雕成了模型。|演説を予想していたら、記念品があった。バスティーユの石は一年のうちに模型に彫られていた。|연설을 기대했는데 기념품을 보았다. 바스티유의 돌은 1년 만에 모형으로 조각되었다.|J’attendais des discours, j’ai trouvé des souvenirs. En un an, les pierres de la Bastille étaient devenues des maquettes.|Ich erwartete Reden und fand Andenken. Binnen eines Jahres wurden aus den Steinen der Bastille Modelle.',
+    'I expected speeches and found souvenirs. The stones of the Bastille were carved into models within a year.|我以为会看到演说，看到的却是纪念品。不到一年，巴士底狱的石块就被雕成了模型。|演説を予想していたら、記念品があった。バスティーユの石は一年のうちに模型に彫られていた。|연설을 기대했는데 기념품을 보았다. 바스티유의 돌은 1년 만에 모형으로 조각되었다.|J’attendais des discours, j’ai trouvé des souvenirs. En un an, les pierres de la Bastille étaient devenues des maquettes.|Ich hatte Reden erwartet und habe Andenken gefunden. Binnen eines Jahres wurden aus den Steinen der Bastille Modelle.',
   ),
   windows: localized(
     'The windows were walled up to turn a church into a tomb. From outside you can still count them.|为了把教堂改成陵墓，窗户都被封死了。从外面仍能一扇扇数出来。|教会を霊廟に変えるため、窓はふさがれた。外からは今もその跡を数えられる。|교회를 묘당으로 바꾸려고 창을 막았다. 밖에서는 지금도 그 자리를 셀 수 있다.|On a muré les fenêtres pour faire d’une église un tombeau. Du dehors, on peut encore les compter.|Die Fenster wurden zugemauert, um aus einer Kirche ein Grabmal zu machen. Von außen kann man sie noch zählen.',
@@ -43,7 +43,7 @@ export const NOTES = {
 };
 
 export const PHOTO_QUESTION = localized(
-  'What am I looking at?|我看到的是什么？|これは何ですか？|이것은 무엇인가요?|Qu’ai-je sous les yeux\u00a0?|Was sehe ich hier?',
+  'What am I looking at?|这是什么？|これは何ですか？|이것은 무엇인가요?|Qu’ai-je sous les yeux\u00a0?|Was sehe ich hier?',
 );
 
 export interface Sign {
@@ -63,7 +63,7 @@ export const SIGNS = {
     ),
     period: '1885–1890',
     significance: localized(
-      'It gave the former capital power, freight and a reason to grow again.|它给这座旧都带来了电力、航运和重新发展的理由。|かつての都に電力と舟運、そして再び成長する理由を与えました。|옛 수도에 전력과 물류, 다시 성장할 이유를 주었습니다.|Il a donné à l’ancienne capitale de l’énergie, du fret et une raison de grandir.|Er gab der früheren Hauptstadt Strom, Fracht und einen Grund, wieder zu wachsen.',
+      'It gave the former capital power, freight and a reason to grow again.|它给这座旧都带来了电力、航运和重新发展的理由。|かつての都に電力と舟運、そして再び成長する理由を与えました。|옛 수도에 전력과 물류, 다시 성장할 이유를 주었습니다.|Il a donné à l’ancienne capitale de l’énergie, du fret et une raison de grandir.|Der Kanal gab der früheren Hauptstadt Strom, einen Frachtweg und einen Grund, wieder zu wachsen.',
     ),
   },
   datum: {

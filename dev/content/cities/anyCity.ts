@@ -104,7 +104,7 @@ export const ANY_CITY_DISTRICTS = [
       ),
       somewhere(
         'park',
-        'A garden of local plants|一座本地植物园圃|郷土の植物がある庭園|토종 식물이 있는 정원|Un jardin de plantes locales|Ein Garten mit heimischen Pflanzen',
+        'A garden of local plants|一座乡土植物园|郷土の植物がある庭園|토종 식물이 있는 정원|Un jardin de plantes locales|Ein Garten mit heimischen Pflanzen',
       ),
       somewhere(
         'library',

@@ -10,6 +10,7 @@ import { ANY_TOPIC } from './anyTopic';
 import { HINTS } from './hints';
 import { KYOTO_PLANNING } from './kyotoPlanning';
 import type { Lesson } from './lesson';
+import { OUTLINES } from './outlines';
 
 interface ComposedDay extends Omit<Lesson, 'stops'> {
   stops: { place: PlannedPlace; englishName: string; text: StopText }[];
@@ -25,6 +26,16 @@ function nth<Item>(items: Item[], index: number): Item {
   return item;
 }
 
+// Any factor spreads trips; this one also tells the sample library's apart.
+const HASH_FACTOR = 3_769;
+
+const hashOf = (text: string) =>
+  [...text].reduce(
+    (hash, character) =>
+      (hash * HASH_FACTOR + character.charCodeAt(0)) % 65_521,
+    0,
+  );
+
 const districtsOf = (city?: SampleCity) =>
   city?.districts ?? ANY_CITY_DISTRICTS;
 
@@ -34,17 +45,17 @@ function anyTopicLesson(trip: Trip, index: number, city?: SampleCity): Lesson {
   const districts = districtsOf(city);
   const { names, sites } = nth(districts, index);
   const earlierSites = districts.slice(0, index).flatMap(day => day.sites);
-  const course = ANY_TOPIC[nativeLang]({
-    city: trip.city,
-    topic: quoted(trip.topic, nativeLang),
-  });
-  const lesson = nth(course, index);
+  const subject = { city: trip.city, topic: quoted(trip.topic, nativeLang) };
+  const methods = nth(ANY_TOPIC[nativeLang](subject), index);
+  const weeks = OUTLINES[nativeLang](subject);
+  const week = nth(weeks, hashOf(trip.city + trip.topic) % weeks.length);
+  const outline = nth(week, index);
 
   return {
-    ...lesson,
-    theme: `${lesson.theme} · ${names[nativeLang]}`,
+    ...outline,
+    theme: `${outline.theme} · ${names[nativeLang]}`,
     stops: sites.map(({ kind }, order) => {
-      const stop = nth(lesson.stops, order);
+      const stop = nth(methods, order);
       const { openings, value } = HINTS[nativeLang].kinds[kind];
       const visits = earlierSites.filter(site => site.kind === kind).length;
       const opening = openings[visits % openings.length];

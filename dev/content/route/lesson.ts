@@ -3,8 +3,10 @@ import type { StopText } from '../../../server/src/tasks/stops';
 import type { SyllabusDay } from '../../../server/src/tasks/syllabus';
 import type { SiteKind } from '../cities/sampleCity';
 
+type DayOutline = Omit<SyllabusDay, 'places'>;
+
 /** A day's text. `stops[n]` belongs to site `n` of that day's district. */
-export interface Lesson extends Omit<SyllabusDay, 'places'> {
+export interface Lesson extends DayOutline {
   stops: StopText[];
 }
 
@@ -12,7 +14,16 @@ export interface Lesson extends Omit<SyllabusDay, 'places'> {
  * `topic` comes quoted. Any name must fit, so none follows a French
  * preposition or precedes a Korean particle that changes with its last sound.
  */
-export type Course = (names: { city: string; topic: string }) => Lesson[];
+interface Names {
+  city: string;
+  topic: string;
+}
+
+/** The stops of each day. */
+export type FieldMethods = (names: Names) => StopText[][];
+
+/** Alternative weeks, each of seven days. */
+export type Outlines = (names: Names) => DayOutline[][];
 
 export interface Hints {
   /** How to begin at such a place, and what it offers whatever the topic. */

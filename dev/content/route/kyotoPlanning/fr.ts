@@ -24,7 +24,7 @@ export const fr: Lesson[] = [
         ],
       },
       {
-        title: 'Le pouvoir récrit le plan',
+        title: 'Le pouvoir réécrit le plan',
         activity:
           'Avant d’entrer, longez la douve par la rue Horikawa et comparez la ligne du mur à celle de la chaussée. À l’intérieur, comptez les virages entre la porte et le palais.',
         whyItMatters:
@@ -83,7 +83,7 @@ export const fr: Lesson[] = [
       {
         title: 'Des arches de brique dans un temple zen',
         activity:
-          'Regardez les arches depuis l’allée du temple, puis montez voir l’eau couler au sommet. Photographiez une vue où elles détonnent et une où elles se fondent.',
+          'Regardez les arches depuis l’allée du temple, puis montez voir l’eau couler au sommet. Photographiez une vue où elles détonnent et une où elles se fondent dans le décor.',
         whyItMatters:
           'Cet aqueduc à l’occidentale a traversé un grand temple zen avant d’être protégé à son tour. Il met à l’épreuve toute règle simple sur ce qui convient à un site historique.',
         questions: [
@@ -96,7 +96,7 @@ export const fr: Lesson[] = [
   {
     theme: 'La vie au cœur de l’îlot',
     objectives: [
-      'Voir comment les habitants ont adapté des îlots tracés pour une cour.',
+      'Voir comment les habitants ont adapté des îlots tracés pour la cour impériale.',
       'Mettre en balance conservation et tourisme dans des rues habitées.',
     ],
     reflectionPrompts: [
@@ -112,7 +112,7 @@ export const fr: Lesson[] = [
           'En 1869, les quartiers de Kyoto ouvrirent 64 écoles, avant tout système scolaire national. Leurs secteurs organisent encore la vie locale, même là où l’école a changé d’usage.',
         questions: [
           'Où se lit la richesse des marchands d’étoffes du voisinage ?',
-          'Qu’a-t-il fallu changer pour faire des classes des ateliers ?',
+          'Qu’a-t-il fallu changer pour transformer les classes en ateliers ?',
         ],
       },
       {
@@ -140,9 +140,9 @@ export const fr: Lesson[] = [
       {
         title: 'Des règles pour une rue étroite',
         activity:
-          'Suivez la ruelle au crépuscule en observant enseignes et avant-toits. Traversez ensuite la rivière pour voir les mêmes maisons de dos.',
+          'Suivez la ruelle au crépuscule en observant enseignes et avant-toits. Traversez ensuite la rivière pour voir l’arrière des mêmes maisons.',
         whyItMatters:
-          'Cette bande est née de l’endiguement de la Kamo, vers 1670. Son association a depuis obtenu des enseignes plus petites et des câbles enterrés : un urbanisme venu d’en bas.',
+          'Cette bande de terre est née de l’endiguement de la Kamo, vers 1670. Son association a depuis obtenu des enseignes plus petites et des câbles enterrés : un urbanisme venu d’en bas.',
         questions: [
           'Que manque-t-il au-dessus de vous, par rapport aux rues voisines ?',
           'Où finit l’espace privé du côté de la rivière ?',
