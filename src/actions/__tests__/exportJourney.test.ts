@@ -68,7 +68,7 @@ test('the file holds report, route and record, under headings in the interface l
     'Lernbericht',
     'Route',
     'Reflexionen und Notizen',
-    'Gespeicherte Sätze',
+    'Gemerkte Sätze',
     'Fotofragen',
   ]);
   expect(headingsOf(markdown, 'h4')).toHaveLength(6);

@@ -65,28 +65,26 @@ export const common = {
   },
   failure: {
     offline: 'Verbindung erforderlich',
-    timeout: 'Die Antwort hat zu lange gedauert. Versuch es noch einmal.',
+    timeout: 'Die Antwort hat zu lange gedauert. Versuch es erneut.',
     refused: 'Diese Anfrage konnte nicht beantwortet werden',
-    busy: 'Der Dienst ist ausgelastet. Versuch es in einer Minute noch einmal.',
-    rateLimited:
-      'Zu viele Anfragen aus diesem Netz. Versuch es später noch einmal.',
+    busy: 'Der Dienst ist ausgelastet. Versuch es in einer Minute erneut.',
+    rateLimited: 'Zu viele Anfragen aus diesem Netz. Versuch es später erneut.',
     budgetSpent:
-      'Der Dienst hat sein Tageslimit erreicht. Versuch es morgen noch einmal.',
+      'Der Dienst hat sein Tageslimit erreicht. Versuch es morgen erneut.',
     unavailable:
-      'Der Dienst hat keine brauchbare Antwort geliefert. Versuch es noch einmal.',
+      'Der Dienst hat keine brauchbare Antwort geliefert. Versuch es erneut.',
     invalid:
-      'Der Dienst konnte die Anfrage nicht lesen. Prüfe sie und versuch es noch einmal.',
+      'Der Dienst konnte die Anfrage nicht lesen. Prüfe sie und versuch es erneut.',
     tooLarge: 'Das ist zu groß zum Senden.',
     noSpeech: 'Es war nichts zu hören. Sprich näher am Mikrofon.',
     speechUnavailable:
       'Spracheingabe ist nicht verfügbar. Du kannst weiterhin tippen.',
-    storageFull:
-      'Der Speicher ist voll. Gib Platz frei und versuch es noch einmal.',
+    storageFull: 'Der Speicher ist voll. Gib Platz frei und versuch es erneut.',
     storageFailed:
-      'Auf den Speicher konnte nicht zugegriffen werden. Versuch es noch einmal.',
+      'Auf den Speicher konnte nicht zugegriffen werden. Versuch es erneut.',
     storageNewer:
       'Sie stammt aus einer neueren Version von Temavia. Aktualisiere die App.',
-    unexpected: 'Das hat nicht geklappt. Versuch es noch einmal.',
+    unexpected: 'Das hat nicht geklappt. Versuch es erneut.',
   },
   readFailed: 'Laden fehlgeschlagen',
   gone: {

@@ -36,14 +36,15 @@ export const library = {
   },
   remove: {
     title: 'Diese Reise löschen?',
-    goes: 'Endgültig gelöscht wird:',
+    goes: 'Das wird endgültig gelöscht:',
     route: 'die Route samt Besuchen',
     notes_one: '{{count, number}} Reflexion oder Notiz',
     notes_other: '{{count, number}} Reflexionen und Notizen',
     report: 'der Bericht',
-    moves_one: '{{count, number}} Übersetzung wandert nach „Nicht zugeordnet“.',
+    moves_one:
+      '{{count, number}} Übersetzung wird nach „Nicht zugeordnet“ verschoben.',
     moves_other:
-      '{{count, number}} Übersetzungen wandern nach „Nicht zugeordnet“.',
+      '{{count, number}} Übersetzungen werden nach „Nicht zugeordnet“ verschoben.',
     done: 'Reise gelöscht',
   },
 };

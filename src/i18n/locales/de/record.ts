@@ -87,7 +87,7 @@ export const record = {
   },
   writeNote: 'Notiz schreiben',
   open: {
-    Translate: 'Etwas übersetzen',
+    Translate: '„Übersetzen“ öffnen',
     Camera: 'Kamera öffnen',
   },
 };

@@ -1,6 +1,6 @@
 export const report = {
   title: 'Lernbericht',
-  locked: 'Bericht ab dem ersten Besuch, Eintrag oder vollen Tag.',
+  locked: 'Den Bericht gibt es nach dem ersten Besuch, Eintrag oder Tag.',
   emptyRecord: 'Füge zuerst Notizen, Übersetzungen oder Fotos hinzu.',
   explanation:
     'Der Bericht entsteht aus deinem Journal, und jede Entdeckung führt dorthin zurück.',
@@ -17,7 +17,7 @@ export const report = {
   fromLatest: 'aus den neuesten {{sent, number}} von {{total, number}}',
   grown: 'Dein Journal ist seit diesem Bericht gewachsen.',
   discoveries: 'Entdeckungen',
-  highlights: 'Höhepunkte der Tage',
+  highlights: 'Tageshöhepunkte',
   connections: 'Zusammenhänge',
   openQuestions: 'Offene Fragen',
   summary: 'Zusammenfassung',
@@ -25,7 +25,7 @@ export const report = {
   file: {
     route: 'Route',
     reflections: 'Reflexionen und Notizen',
-    phrases: 'Gespeicherte Sätze',
+    phrases: 'Gemerkte Sätze',
     photos: 'Fotofragen',
   },
 };

@@ -1,6 +1,6 @@
 export const search = {
   field: 'Suchen',
-  clear: 'Suche leeren',
+  clear: 'Suche löschen',
   start: {
     title: 'Wonach suchst du?',
     library:

@@ -29,7 +29,7 @@ export const translate = {
     release: 'Loslassen',
     stop: 'Stopp',
     starting: 'Einen Moment …',
-    slide: 'Wischen bricht ab',
+    slide: 'Zum Abbrechen wischen',
     tooShort: {
       title: 'Das war zu kurz',
       message:
@@ -45,9 +45,9 @@ export const translate = {
   stopReading: 'Vorlesen beenden',
   noVoice: {
     title: 'Für diese Sprache fehlt eine Offline-Stimme',
-    message: 'Lade eine in den Einstellungen zur Sprachausgabe.',
+    message: 'Füge in den Einstellungen zur Sprachausgabe eine hinzu.',
   },
-  fullScreen: 'Im Vollbild zeigen',
+  fullScreen: 'Im Vollbild anzeigen',
   flip: 'Zum Gegenüber drehen',
   copy: 'Kopieren',
   copied: 'Kopiert',
@@ -62,7 +62,7 @@ export const translate = {
     noneHere: 'Hier gibt es keine Sätze',
     hint: 'Markiere eine Übersetzung mit dem Stern, dann hast du sie auch offline zur Hand.',
     start: 'Etwas übersetzen',
-    showAll: 'Alle Sätze zeigen',
+    showAll: 'Alle Sätze anzeigen',
   },
   conversationActions: 'Gespräch verschieben oder löschen',
 };

@@ -30,7 +30,7 @@ export const common = {
   tabs: {
     Library: 'Bibliothèque',
     Translate: 'Traduire',
-    Camera: 'Caméra',
+    Camera: 'Photo',
     Settings: 'Réglages',
   },
   status: {

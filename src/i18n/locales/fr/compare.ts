@@ -6,7 +6,7 @@ export const compare = {
   allDays: 'Afficher les {{days}} jours',
   fewerDays: 'Réduire',
   nothing: 'Rien',
-  emptyRecord: 'Rien pour l’instant',
+  emptyRecord: 'Carnet encore vide',
   noReport: 'Ce voyage n’a pas encore de rapport.',
   withReport: 'Elles viendront avec le rapport.',
   openReport: 'Voir le rapport',

@@ -20,7 +20,7 @@ export const newJourney = {
   ideas: {
     urbanPlanning: 'Urbanisme',
     craft: 'Artisanat',
-    water: 'L’eau',
+    water: 'Eau',
     food: 'Gastronomie',
     migration: 'Migrations',
     science: 'Sciences',
@@ -30,7 +30,7 @@ export const newJourney = {
     religion: 'Religions',
   },
   days: 'Durée',
-  until: 'au {{date}}',
+  until: 'jusqu’au {{date}}',
   carried: {
     title: 'Les questions que vous emportez',
     remove: 'Retirer : {{question}}',

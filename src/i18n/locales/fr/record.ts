@@ -27,7 +27,7 @@ export const record = {
     translations: {
       title: 'Pas encore de traductions',
       message:
-        'Ce que vous dites ou saisissez dans Traduire est gardé sous forme de conversations.',
+        'Ce que vous dites ou saisissez dans « Traduire » est gardé sous forme de conversations.',
     },
     photos: {
       title: 'Pas encore de photos',
@@ -92,7 +92,7 @@ export const record = {
   },
   writeNote: 'Écrire une note',
   open: {
-    Translate: 'Ouvrir Traduire',
-    Camera: 'Ouvrir la caméra',
+    Translate: 'Ouvrir « Traduire »',
+    Camera: 'Ouvrir l’appareil photo',
   },
 };

@@ -8,7 +8,7 @@ export const reflection = {
     note: 'Qu’avez-vous remarqué ?',
   },
   mark: {
-    saving: 'En cours…',
+    saving: 'Enregistrement…',
     saved: 'Enregistré',
     failed: 'Non enregistré',
   },

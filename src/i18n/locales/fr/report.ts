@@ -6,7 +6,7 @@ export const report = {
     'Le rapport est rédigé à partir de votre carnet, et chaque découverte y renvoie.',
   none: 'Pas encore de rapport',
   generate: 'Créer le rapport',
-  regenerate: 'Régénérer',
+  regenerate: 'Recréer',
   export: 'Exporter',
   writing: 'Rédaction de votre rapport',
   mayLeave: 'Vous pouvez quitter cet écran, la rédaction continue.',

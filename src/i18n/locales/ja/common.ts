@@ -14,7 +14,7 @@ export const common = {
   day: '{{number}}日目',
   dayCount_other: '{{count}}日間',
   itemCount_other: '{{count, number}}件',
-  stopProgress_other: '{{visited}}/{{count}} スポット',
+  stopProgress_other: '{{visited}}/{{count}}スポット',
   characters: {
     used: '{{used, number}} / {{limit, number}}',
     over_other: '{{count, number}}文字オーバー',

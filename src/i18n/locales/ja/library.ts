@@ -10,7 +10,7 @@ export const library = {
   startsIn_other: 'あと{{count, number}}日',
   nextStop: '次のスポット',
   dayDone: '今日のスポットはすべて回りました',
-  resume: '生成を再開',
+  resume: '作成を再開',
   unfinished: 'ルートは作成途中です',
   select: {
     start: '旅を選択',
@@ -21,7 +21,7 @@ export const library = {
     needsAnother: '比較するには旅がもう1つ必要です。',
   },
   markCompleted: '完了にする',
-  reopen: '再開する',
+  reopen: '進行中に戻す',
   holds: {
     notes_other: 'メモ{{count, number}}件',
     translations_other: '翻訳{{count, number}}件',

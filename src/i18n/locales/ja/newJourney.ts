@@ -30,9 +30,9 @@ export const newJourney = {
     religion: '宗教',
   },
   days: '日数',
-  until: '〜 {{date}}',
+  until: '〜{{date}}',
   carried: {
-    title: '持っていく問い',
+    title: '引き継いだ問い',
     remove: '外す：{{question}}',
   },
   discard: {

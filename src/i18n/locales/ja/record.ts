@@ -37,7 +37,7 @@ export const record = {
     },
   },
   beforeTrip: '旅の前',
-  afterTrip: '旅のあと',
+  afterTrip: '旅の後',
   type: {
     reflection: '振り返り',
     note: 'メモ',
@@ -77,7 +77,7 @@ export const record = {
   },
   writeNote: 'メモを書く',
   open: {
-    Translate: '翻訳を開く',
+    Translate: '「翻訳」を開く',
     Camera: 'カメラを開く',
   },
 };

@@ -1,7 +1,7 @@
 export const reflection = {
   entry: {
-    reflection: 'あなたの振り返り',
-    note: 'あなたのメモ',
+    reflection: '自分の振り返り',
+    note: '自分のメモ',
   },
   placeholder: {
     reflection: '自分の言葉で書いてみましょう…',

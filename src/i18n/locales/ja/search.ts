@@ -9,7 +9,7 @@ export const search = {
   },
   none: {
     title: '見つかりませんでした',
-    message: '表記を確かめるか、語を減らすか短くしてお試しください。',
+    message: '表記を確認するか、検索語を少なく、短くしてください。',
   },
   tooLong: {
     title: '検索語が長すぎます',

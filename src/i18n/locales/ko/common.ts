@@ -13,7 +13,7 @@ export const common = {
   unfiled: '미분류',
   day: '{{number}}일차',
   dayCount_other: '{{count}}일',
-  itemCount_other: '{{count, number}}개 항목',
+  itemCount_other: '항목 {{count, number}}개',
   stopProgress_other: '{{visited}}/{{count}}곳',
   characters: {
     used: '{{used, number}} / {{limit, number}}',
@@ -76,9 +76,10 @@ export const common = {
       '음성 입력을 사용할 수 없습니다. 직접 입력은 가능합니다.',
     storageFull:
       '휴대폰 저장 공간이 가득 찼습니다. 공간을 확보한 뒤 다시 시도해 주세요.',
-    storageFailed: '휴대폰 저장소를 읽거나 쓸 수 없습니다. 다시 시도해 주세요.',
+    storageFailed:
+      '휴대폰 저장 공간을 읽거나 쓸 수 없습니다. 다시 시도해 주세요.',
     storageNewer:
-      '더 새로운 버전의 Temavia에서 저장되었습니다. 앱을 업데이트해 주세요.',
+      '상위 버전의 Temavia에서 저장되었습니다. 앱을 업데이트해 주세요.',
     unexpected: '문제가 발생했습니다. 다시 시도해 주세요.',
   },
   readFailed: '불러오지 못했습니다',

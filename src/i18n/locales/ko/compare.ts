@@ -8,7 +8,7 @@ export const compare = {
   nothing: '없음',
   emptyRecord: '아직 기록이 없습니다',
   noReport: '이 여정에는 아직 보고서가 없습니다.',
-  withReport: '보고서를 만들면 표시됩니다.',
+  withReport: '보고서를 생성하면 표시됩니다.',
   openReport: '보고서 열기',
   openRecord: '기록 열기',
 };

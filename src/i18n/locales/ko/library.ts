@@ -30,7 +30,7 @@ export const library = {
   },
   remove: {
     title: '이 여정을 삭제할까요?',
-    goes: '다음 항목이 영구히 삭제됩니다.',
+    goes: '다음 항목이 영구적으로 삭제됩니다.',
     route: '경로와 방문 내역',
     notes_other: '성찰과 메모 {{count, number}}개',
     report: '보고서',

@@ -7,7 +7,7 @@ export const newJourney = {
     label: '도시',
     placeholder: '어디로 가시나요?',
     search: '도시 검색',
-    hint: '도시 이름을 입력하세요. 같은 이름이 있다면 지역이나 국가를 덧붙이세요.',
+    hint: '도시 이름을 입력해 주세요. 이름이 같은 도시는 지역이나 국가로 구분할 수 있습니다.',
     missing: '도시를 선택해 주세요.',
     unknown: '이 이름의 도시를 찾을 수 없습니다. 철자를 확인해 주세요.',
     unconfirmed: '추천 목록에서 도시를 선택해 주세요.',
@@ -36,7 +36,7 @@ export const newJourney = {
     remove: '제거: {{question}}',
   },
   discard: {
-    title: '이 여정을 버릴까요?',
+    title: '작성 중인 여정을 버릴까요?',
     message: '입력한 내용은 저장되지 않습니다.',
     confirm: '버리기',
   },

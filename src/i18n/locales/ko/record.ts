@@ -26,11 +26,11 @@ export const record = {
     },
     translations: {
       title: '아직 번역이 없습니다',
-      message: '번역에서 말하거나 입력한 내용은 대화로 저장됩니다.',
+      message: '‘번역’에서 말하거나 입력한 내용은 대화로 저장됩니다.',
     },
     photos: {
       title: '아직 사진이 없습니다',
-      message: '안내판, 전시품, 건물에 카메라를 대고 질문해 보세요.',
+      message: '안내판, 전시품, 건물을 카메라로 비추고 질문해 보세요.',
     },
     phrases: {
       title: '아직 표현이 없습니다',
@@ -56,7 +56,7 @@ export const record = {
   actionsFor: '더 보기: {{name}}',
   move: '다른 여정으로 이동',
   moveTo: '이동할 위치',
-  moved: '이동했습니다: {{name}}',
+  moved: '‘{{name}}’에 옮겼습니다',
   deleted: '삭제했습니다',
   deleteTitle: {
     reflection: '이 성찰을 삭제할까요?',
@@ -78,7 +78,7 @@ export const record = {
   },
   writeNote: '메모 쓰기',
   open: {
-    Translate: '번역 열기',
+    Translate: '‘번역’ 열기',
     Camera: '카메라 열기',
   },
 };

@@ -1,11 +1,11 @@
 export const reflection = {
   entry: {
-    reflection: '나의 성찰',
-    note: '나의 메모',
+    reflection: '내 성찰',
+    note: '내 메모',
   },
   placeholder: {
     reflection: '자신의 말로 적어 보세요…',
-    note: '무엇을 발견했나요?',
+    note: '무엇이 눈에 띄었나요?',
   },
   mark: {
     saving: '저장 중…',

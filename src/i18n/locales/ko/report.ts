@@ -1,6 +1,6 @@
 export const report = {
   title: '학습 보고서',
-  locked: '방문, 메모 또는 하루가 지나면 보고서가 열립니다.',
+  locked: '방문이나 메모를 하거나 하루가 지나면 보고서가 열립니다.',
   emptyRecord: '먼저 메모, 번역 또는 사진을 추가해 주세요.',
   explanation:
     '보고서는 직접 남긴 기록으로 작성되며, 모든 발견의 근거를 확인할 수 있습니다.',
@@ -17,7 +17,7 @@ export const report = {
   grown: '이 보고서를 작성한 뒤 기록이 늘었습니다.',
   discoveries: '발견',
   highlights: '날짜별 하이라이트',
-  connections: '연결',
+  connections: '연관성',
   openQuestions: '남은 질문',
   summary: '요약',
   carryOn: '이 질문을 다른 도시로 가져가기',

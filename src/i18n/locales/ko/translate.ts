@@ -25,9 +25,9 @@ export const translate = {
   voice: {
     record: '음성 녹음',
     finish: '멈추고 번역',
-    hold: '길게',
+    hold: '꾹 누르기',
     release: '놓기',
-    stop: '멈춤',
+    stop: '멈추기',
     starting: '준비 중…',
     slide: '밀어서 취소',
     tooShort: {
@@ -38,7 +38,7 @@ export const translate = {
     denied: {
       title: '마이크 접근이 꺼져 있습니다',
       message:
-        '말한 내용을 번역하려면 마이크가 필요합니다. 입력은 계속 사용할 수 있습니다.',
+        '말한 내용을 번역하려면 마이크가 필요합니다. 직접 입력은 가능합니다.',
     },
   },
   readAloud: '소리 내어 읽기',

@@ -34,7 +34,7 @@ export const library = {
     route: '路线及到访记录',
     notes_other: '{{count, number}}条反思和笔记',
     report: '报告',
-    moves_other: '{{count, number}}条翻译将移至“未归档”。',
+    moves_other: '{{count, number}}条翻译将移到“未分类”。',
     done: '旅程已删除',
   },
 };

@@ -9,13 +9,13 @@ export const newJourney = {
     search: '搜索城市',
     hint: '输入城市名称。遇到同名城市，可加上地区或国家。',
     missing: '请选择城市。',
-    unknown: '找不到这个城市，请检查拼写。',
+    unknown: '找不到这座城市，请检查拼写。',
     unconfirmed: '请从建议中选择城市。',
   },
   topic: {
     label: '主题',
     placeholder: '任何主题都可以',
-    missing: '请输入主题，或选择一个推荐。',
+    missing: '请输入主题，或从示例中选择。',
   },
   ideas: {
     urbanPlanning: '城市规划',
@@ -30,13 +30,13 @@ export const newJourney = {
     religion: '宗教',
   },
   days: '天数',
-  until: '至 {{date}}',
+  until: '至{{date}}',
   carried: {
     title: '你带上的问题',
     remove: '移除：{{question}}',
   },
   discard: {
-    title: '放弃这个旅程？',
+    title: '放弃这段旅程？',
     message: '已填写的内容不会保留。',
     confirm: '放弃',
   },

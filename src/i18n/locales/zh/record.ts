@@ -16,12 +16,12 @@ export const record = {
       message: '你的反思、笔记、翻译和照片提问会按天汇集在这里。',
     },
     unfiled: {
-      title: '没有未归档的内容',
+      title: '没有未分类的内容',
       message: '不属于任何旅程的笔记、翻译和照片会放在这里。',
     },
     notes: {
       title: '还没有笔记',
-      message: '趁印象还新，记下你的观察。',
+      message: '趁记忆犹新，记下你的观察。',
     },
     translations: {
       title: '还没有翻译',
@@ -55,7 +55,7 @@ export const record = {
   actionsFor: '更多操作：{{name}}',
   move: '移到其他旅程',
   moveTo: '移到',
-  moved: '已移到{{name}}',
+  moved: '已移到“{{name}}”',
   deleted: '已删除',
   deleteTitle: {
     reflection: '删除这条反思？',
@@ -75,7 +75,7 @@ export const record = {
   },
   writeNote: '写笔记',
   open: {
-    Translate: '打开翻译',
+    Translate: '打开“翻译”',
     Camera: '打开相机',
   },
 };

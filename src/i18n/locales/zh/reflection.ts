@@ -15,7 +15,7 @@ export const reflection = {
   autosaves: '边写边自动保存',
   removed: '已从记录中移除',
   overLimit:
-    '只有前{{limit, number}}个字符会计入记录，其余部分作为草稿保留在这里。',
+    '只有前{{limit, number}}个字符会存入记录，其余部分作为草稿保留在这里。',
   copy: '复制文字',
   copied: '已复制',
   leave: {

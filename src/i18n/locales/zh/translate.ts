@@ -35,7 +35,7 @@ export const translate = {
     },
     denied: {
       title: '麦克风权限已关闭',
-      message: 'Temavia 需要麦克风才能听到你要翻译的内容。你仍然可以输入文字。',
+      message: 'Temavia 需要麦克风才能听到你要翻译的内容。你仍可以输入文字。',
     },
   },
   readAloud: '朗读',
@@ -57,7 +57,7 @@ export const translate = {
     all: '全部',
     none: '还没有常用语',
     noneHere: '这里没有常用语',
-    hint: '给翻译加上星标，离线时也能随时使用。',
+    hint: '给翻译加星标，离线时也能随时使用。',
     start: '去翻译',
     showAll: '显示全部常用语',
   },
