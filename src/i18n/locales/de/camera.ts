@@ -7,7 +7,7 @@ export const camera = {
   zoomFactor: '{{zoom, number}}×',
   zoom: 'Zoom {{zoom, number}}×',
   offline: 'Offline: Fotos behalten, später fragen',
-  leaveStop: 'Station {{place}} entfernen',
+  leaveStop: 'Nicht an dieser Station: {{place}}',
   script: {
     title: 'Schrift des Textes',
     latin: 'Lateinische Schrift',
@@ -27,9 +27,9 @@ export const camera = {
   period: 'Epoche',
   significance: 'Bedeutung',
   photo: 'Foto',
-  openPhoto: 'Foto im Vollbild zeigen',
+  openPhoto: 'Foto im Vollbild anzeigen',
   magnify: 'Vergrößern oder verkleinern',
-  savedTo: 'Gespeichert unter {{name}}',
+  savedTo: 'Abgelegt unter „{{name}}“',
   keep: 'Foto behalten, später fragen',
   kept: 'Das Foto wartet in deinem Journal. Gesendet wird es erst, wenn du fragst.',
   followUp: 'Mehr zum Foto fragen',
@@ -49,17 +49,17 @@ export const camera = {
     askable: {
       title: 'Frag nach dem, was du siehst',
       message:
-        'Richte die Kamera auf eine Tafel, ein Exponat oder ein Gebäude und erfahre Kontext, Epoche und Bedeutung. Ein Foto wird nur gesendet, wenn du auslöst.',
+        'Richte die Kamera auf eine Tafel, ein Exponat oder ein Gebäude und erfahre Kontext, Epoche und Bedeutung. Ein Foto wird nur gesendet, wenn du auslöst oder nachfragst.',
     },
     denied: {
-      title: 'Kamera nicht erlaubt',
+      title: 'Zugriff auf die Kamera abgelehnt',
       message:
-        'Temavia braucht die Kamera, um zu fotografieren, wonach du fragst. Du kannst sie hier oder in den Einstellungen erlauben.',
+        'Temavia braucht die Kamera, um zu fotografieren, wonach du fragst. Du kannst den Zugriff hier oder in den Einstellungen erlauben.',
     },
     blocked: {
       title: 'Kein Zugriff auf die Kamera',
       message:
-        'Temavia braucht die Kamera, um zu fotografieren, wonach du fragst. Erlaube sie in den Einstellungen. Danach startet hier die Vorschau.',
+        'Temavia braucht die Kamera, um zu fotografieren, wonach du fragst. Erlaube den Zugriff in den Einstellungen. Danach startet hier die Vorschau.',
     },
     unavailable: {
       title: 'Keine Kamera gefunden',
@@ -69,8 +69,8 @@ export const camera = {
     failed: {
       title: 'Die Kamera startet nicht',
       message:
-        'Vielleicht nutzt eine andere App sie gerade. Schließe diese App und versuch es noch einmal.',
+        'Vielleicht nutzt eine andere App sie gerade. Schließe diese App und versuch es erneut.',
     },
   },
-  openTranslate: 'Übersetzen öffnen',
+  openTranslate: '„Übersetzen“ öffnen',
 };

@@ -16,7 +16,7 @@ export const route = {
     questions: 'Fragen zum Nachdenken',
     visited: 'Besucht',
     own: 'Deine eigene Station',
-    unconfirmed: 'Standort nicht bestätigt',
+    unconfirmed: 'Ort nicht bestätigt',
     writeNote: 'Notiz schreiben',
     note: 'Deine Notiz',
     askCamera: 'Mit der Kamera fragen',
@@ -34,7 +34,7 @@ export const route = {
     whole: 'Deine Route ist fertig',
   },
   resume: {
-    action: 'Weiter erstellen',
+    action: 'Fortsetzen',
     nothing: 'Noch nichts angekommen',
     stops_one: '{{arrived}} von {{count}} Station erhalten',
     stops_other: '{{arrived}} von {{count}} Stationen erhalten',
@@ -42,7 +42,7 @@ export const route = {
       '{{count}} Station erhalten, {{planned}} von {{days}} Tagen geplant',
     days_other:
       '{{count}} Stationen erhalten, {{planned}} von {{days}} Tagen geplant',
-    interrupted: 'Das Erstellen wurde unterbrochen.',
+    interrupted: 'Die Erstellung wurde unterbrochen.',
     connectionLost: 'Die Verbindung ist abgebrochen.',
   },
   map: {
@@ -66,7 +66,7 @@ export const route = {
     },
   },
   moveStartDate: 'Startdatum verschieben',
-  movedTo: 'Verschoben auf {{dates}}',
+  movedTo: 'Neuer Termin: {{dates}}',
   edit: {
     title: 'Stationen bearbeiten',
     locked: 'Sobald die Route vollständig ist',
@@ -93,6 +93,6 @@ export const route = {
     pinned: 'Auf der Karte markiert',
     unknown: 'Ohne Pin gespeichert: Der Name wurde nicht gefunden.',
     offline: 'Ohne Pin gespeichert. Die Suche braucht eine Verbindung.',
-    failed: 'Ohne Pin gespeichert. Versuch die Suche später noch einmal.',
+    failed: 'Ohne Pin gespeichert. Versuch die Suche später erneut.',
   },
 };

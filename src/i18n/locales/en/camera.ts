@@ -49,7 +49,7 @@ export const camera = {
     askable: {
       title: 'Ask about what you see',
       message:
-        'Point the camera at a plaque, an exhibit or a building to learn its context, period and significance. A photo is sent only when you tap the shutter.',
+        'Point the camera at a plaque, an exhibit or a building to learn its context, period and significance. A photo is sent only when you tap the shutter or ask about it.',
     },
     denied: {
       title: "Camera access wasn't allowed",

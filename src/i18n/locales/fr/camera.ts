@@ -1,5 +1,5 @@
 export const camera = {
-  defaultQuestion: 'Qu’est-ce que je regarde ?',
+  defaultQuestion: 'Qu’ai-je sous les yeux ?',
   question: 'Votre question',
   shutter: 'Photographier et demander',
   preview: 'Aperçu de l’appareil photo',
@@ -7,7 +7,7 @@ export const camera = {
   zoomFactor: '{{zoom, number}}×',
   zoom: 'Zoom {{zoom, number}}×',
   offline: 'Hors ligne : gardez vos photos pour plus tard',
-  leaveStop: 'Retirer l’étape {{place}}',
+  leaveStop: 'Pas à cette étape : {{place}}',
   script: {
     title: 'Écriture du texte à lire',
     latin: 'Alphabet latin',
@@ -29,7 +29,7 @@ export const camera = {
   photo: 'Photo',
   openPhoto: 'Afficher la photo en plein écran',
   magnify: 'Agrandir ou réduire',
-  savedTo: 'Enregistré dans {{name}}',
+  savedTo: 'Classée dans « {{name}} »',
   keep: 'Garder la photo, demander plus tard',
   kept: 'Cette photo attend dans votre carnet. Elle n’est envoyée qu’à votre demande.',
   followUp: 'Poser une autre question',
@@ -48,30 +48,29 @@ export const camera = {
   askAgain: 'Redemander l’accès',
   obstacle: {
     askable: {
-      title: 'Interrogez ce que vous voyez',
+      title: 'Comprenez ce que vous voyez',
       message:
-        'Visez une plaque, une œuvre ou un bâtiment pour en connaître le contexte, l’époque et l’importance. Une photo n’est envoyée que lorsque vous déclenchez.',
+        'Visez une plaque, une œuvre ou un bâtiment pour en connaître le contexte, l’époque et l’importance. Une photo n’est envoyée qu’au déclenchement ou avec une question.',
     },
     denied: {
       title: 'Accès à l’appareil photo refusé',
       message:
-        'Temavia a besoin de l’appareil photo pour saisir l’objet de votre question. Autorisez-le ici ou dans les réglages du téléphone.',
+        'Temavia a besoin de l’appareil photo pour voir ce qui vous intrigue. Autorisez-le ici ou dans les réglages du téléphone.',
     },
     blocked: {
       title: 'Accès à l’appareil photo désactivé',
       message:
-        'Temavia a besoin de l’appareil photo pour saisir l’objet de votre question. Autorisez-le dans les réglages : l’aperçu démarrera à votre retour.',
+        'Temavia a besoin de l’appareil photo pour voir ce qui vous intrigue. Autorisez-le dans les réglages : l’aperçu démarrera à votre retour.',
     },
     unavailable: {
       title: 'Aucun appareil photo',
       message:
-        'Temavia ne trouve aucun appareil photo utilisable. Vous pouvez toujours saisir le texte d’un panneau dans Traduire.',
+        'Temavia ne trouve aucun appareil photo utilisable. Vous pouvez toujours saisir le texte d’un panneau dans « Traduire ».',
     },
     failed: {
       title: 'L’appareil photo n’a pas démarré',
-      message:
-        'Une autre application l’utilise peut-être. Fermez-la et réessayez.',
+      message: 'Une autre app l’utilise peut-être. Fermez-la et réessayez.',
     },
   },
-  openTranslate: 'Ouvrir Traduire',
+  openTranslate: 'Ouvrir « Traduire »',
 };

@@ -20,7 +20,7 @@ export const route = {
     writeNote: 'Écrire une note',
     note: 'Votre note',
     askCamera: 'Poser une question photo',
-    openInMaps: 'Ouvrir la carte',
+    openInMaps: 'Ouvrir dans Maps',
     noMapsApp: 'Aucune app de cartes n’a pu ouvrir ce lieu.',
   },
   distance: {
@@ -57,7 +57,7 @@ export const route = {
     noPins: {
       title: 'Aucun repère à afficher',
       message:
-        'Seuls les lieux confirmés ont un repère. Dans la liste, « Ouvrir la carte » cherche une étape par son nom.',
+        'Seuls les lieux confirmés ont un repère. Dans la liste, « Ouvrir dans Maps » cherche une étape par son nom.',
     },
     waiting: {
       title: 'Les repères arrivent',
@@ -66,7 +66,7 @@ export const route = {
     noKey: {
       title: 'La carte est indisponible',
       message:
-        'Cette version n’a pas de clé Google Maps. Dans la liste, « Ouvrir la carte » montre chaque étape dans votre app de cartes.',
+        'Cette version n’a pas de clé Google Maps. Dans la liste, « Ouvrir dans Maps » montre chaque étape dans votre app de cartes.',
     },
   },
   moveStartDate: 'Changer la date de début',
@@ -82,13 +82,13 @@ export const route = {
   removal: {
     title: 'Retirer cette étape ?',
     message:
-      '« {{name}} » quitte l’itinéraire. Vos notes et photos de ce lieu restent dans le carnet.',
+      'L’étape « {{name}} » sera retirée. Vos notes et photos de ce lieu restent dans le carnet.',
     confirm: 'Retirer',
   },
   add: {
     title: 'Ajouter une étape',
     name: 'Nom du lieu',
-    hint: 'Son nom complet ou local a le plus de chances d’obtenir un repère.',
+    hint: 'Le nom complet ou local aide à placer le repère.',
     missing: 'Saisissez le nom d’un lieu.',
     confirm: 'Ajouter',
   },
@@ -96,7 +96,7 @@ export const route = {
     find: 'Chercher son repère',
     pinned: 'Repère placé sur la carte',
     unknown: 'Étape gardée sans repère : ce nom est introuvable.',
-    offline: 'Étape gardée sans repère. Le chercher demande une connexion.',
+    offline: 'Étape gardée sans repère. La recherche nécessite une connexion.',
     failed: 'Étape gardée sans repère. Réessayez plus tard.',
   },
 };

@@ -6,8 +6,8 @@ export const camera = {
   torch: 'ライト',
   zoomFactor: '{{zoom, number}}×',
   zoom: 'ズーム {{zoom, number}}×',
-  offline: 'オフライン：写真を残して後で質問',
-  leaveStop: '{{place}}の指定を外す',
+  offline: 'オフライン：写真を残してあとで質問',
+  leaveStop: 'スポットの指定を外す：{{place}}',
   script: {
     title: '読み取る文字の種類',
     latin: 'ラテン文字',
@@ -29,8 +29,8 @@ export const camera = {
   photo: '写真',
   openPhoto: '写真を全画面で表示',
   magnify: '拡大・縮小',
-  savedTo: '{{name}}に保存しました',
-  keep: '写真を残して後で質問',
+  savedTo: '「{{name}}」に保存済み',
+  keep: '写真を残してあとで質問',
   kept: 'この写真は記録に残っています。質問するまで送信されません。',
   followUp: 'この写真についてさらに質問',
   send: '質問を送信',
@@ -49,7 +49,7 @@ export const camera = {
     askable: {
       title: '目の前のものについて質問',
       message:
-        '案内板や展示品、建物にカメラを向けると、背景、時代、意義がわかります。写真はシャッターを押したときだけ送信されます。',
+        '案内板や展示品、建物にカメラを向けると、背景、時代、意義が分かります。写真はシャッターを押すか質問したときだけ送信されます。',
     },
     denied: {
       title: 'カメラの使用が許可されていません',
@@ -72,5 +72,5 @@ export const camera = {
         'ほかのアプリが使用している可能性があります。そのアプリを閉じて、もう一度お試しください。',
     },
   },
-  openTranslate: '翻訳を開く',
+  openTranslate: '「翻訳」を開く',
 };

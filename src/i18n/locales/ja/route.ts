@@ -24,8 +24,8 @@ export const route = {
     noMapsApp: 'この場所を開ける地図アプリがありません。',
   },
   distance: {
-    metres: '直線距離で{{amount, number}} m',
-    kilometres: '直線距離で{{amount, number}} km',
+    metres: '直線距離で{{amount, number}}m',
+    kilometres: '直線距離で{{amount, number}}km',
   },
   stream: {
     planningDay: 'この日の計画を作成中',
@@ -44,7 +44,7 @@ export const route = {
   },
   map: {
     unpinned_other: 'ピンのないスポットが{{count}}件',
-    offline: 'オフライン：道路が出ない場合があります',
+    offline: 'オフライン：地図が欠ける場合があります',
     showList: 'リストを見る',
     noPins: {
       title: '表示できるピンがありません',
@@ -53,7 +53,7 @@ export const route = {
     },
     waiting: {
       title: 'ピンを準備しています',
-      message: 'その日の計画ができしだい表示されます。',
+      message: 'その日の計画ができ次第表示されます。',
     },
     noKey: {
       title: '地図は利用できません',

@@ -7,7 +7,7 @@ export const camera = {
   zoomFactor: '{{zoom, number}}×',
   zoom: '줌 {{zoom, number}}×',
   offline: '오프라인: 사진 보관 후 나중에 질문',
-  leaveStop: '{{place}} 지정 해제',
+  leaveStop: '방문지 지정 해제: {{place}}',
   script: {
     title: '인식할 문자',
     latin: '로마자',
@@ -18,18 +18,18 @@ export const camera = {
   },
   step: {
     preparing: '사진 준비',
-    reading: '이 기기에서 문자 인식',
+    reading: '이 휴대폰에서 텍스트 인식',
     asking: 'AI에 질문',
   },
-  textRead: '인식된 문자',
-  noText: '인식된 문자가 없습니다',
+  textRead: '인식된 텍스트',
+  noText: '인식된 텍스트가 없습니다',
   context: '배경',
   period: '시대',
   significance: '의의',
   photo: '사진',
   openPhoto: '사진 전체 화면으로 보기',
   magnify: '확대 또는 축소',
-  savedTo: '{{name}}에 저장됨',
+  savedTo: '‘{{name}}’에 저장됨',
   keep: '사진 보관하고 나중에 질문',
   kept: '이 사진은 기록에 보관되어 있으며, 질문할 때만 전송됩니다.',
   followUp: '이 사진에 대해 더 질문하기',
@@ -49,7 +49,7 @@ export const camera = {
     askable: {
       title: '눈앞에 보이는 것을 질문해 보세요',
       message:
-        '안내판, 전시품, 건물에 카메라를 대면 배경과 시대, 의의를 알 수 있습니다. 사진은 셔터를 누를 때만 전송됩니다.',
+        '안내판, 전시품, 건물을 카메라로 비추면 배경과 시대, 의의를 알 수 있습니다. 사진은 셔터를 누르거나 질문할 때만 전송됩니다.',
     },
     denied: {
       title: '카메라 접근이 허용되지 않았습니다',
@@ -64,7 +64,7 @@ export const camera = {
     unavailable: {
       title: '카메라를 찾을 수 없습니다',
       message:
-        '이 기기에는 Temavia가 사용할 수 있는 카메라가 없습니다. 안내판의 글은 번역에 직접 입력할 수 있습니다.',
+        '이 기기에는 Temavia가 사용할 수 있는 카메라가 없습니다. 안내판의 글은 ‘번역’에 직접 입력할 수 있습니다.',
     },
     failed: {
       title: '카메라를 시작할 수 없습니다',
@@ -72,5 +72,5 @@ export const camera = {
         '다른 앱이 사용 중일 수 있습니다. 그 앱을 닫고 다시 시도해 주세요.',
     },
   },
-  openTranslate: '번역 열기',
+  openTranslate: '‘번역’ 열기',
 };

@@ -1,5 +1,5 @@
 export const camera = {
-  defaultQuestion: '我看到的是什么？',
+  defaultQuestion: '这是什么？',
   question: '你的问题',
   shutter: '拍照并提问',
   preview: '相机预览',
@@ -7,9 +7,9 @@ export const camera = {
   zoomFactor: '{{zoom, number}}×',
   zoom: '变焦 {{zoom, number}}×',
   offline: '离线：可先保留照片，稍后提问',
-  leaveStop: '不在{{place}}',
+  leaveStop: '不在此站点：{{place}}',
   script: {
-    title: '要识别的文字',
+    title: '要识别的文字类型',
     latin: '拉丁字母',
     chinese: '中文',
     japanese: '日文',
@@ -18,7 +18,7 @@ export const camera = {
   },
   step: {
     preparing: '处理照片',
-    reading: '在本机识别文字',
+    reading: '在手机上识别文字',
     asking: '向 AI 提问',
   },
   textRead: '识别出的文字',
@@ -29,7 +29,7 @@ export const camera = {
   photo: '照片',
   openPhoto: '全屏查看照片',
   magnify: '放大或缩小',
-  savedTo: '已保存到{{name}}',
+  savedTo: '已保存到“{{name}}”',
   keep: '保留照片，稍后提问',
   kept: '这张照片已留在记录中，只有在你提问时才会发送。',
   followUp: '继续就这张照片提问',
@@ -49,7 +49,7 @@ export const camera = {
     askable: {
       title: '看到什么，就问什么',
       message:
-        '把相机对准铭牌、展品或建筑，了解它的背景、年代和意义。只有按下快门时才会发送照片。',
+        '把相机对准铭牌、展品或建筑，了解它的背景、年代和意义。只有按下快门或提问时才会发送照片。',
     },
     denied: {
       title: '未允许使用相机',
@@ -71,5 +71,5 @@ export const camera = {
       message: '可能有其他应用正在使用相机。请关闭该应用后重试。',
     },
   },
-  openTranslate: '打开翻译',
+  openTranslate: '打开“翻译”',
 };
