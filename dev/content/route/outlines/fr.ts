@@ -164,7 +164,7 @@ export const fr: Outlines = ({ city, topic }) => [
       theme: 'La ville comme source',
       objectives: [
         `Aborder ${city} avec une question précise sur le thème ${topic}.`,
-        `Étudier le thème ${topic} de trois façons : lister, lire, mesurer.`,
+        `Étudier le thème ${topic} de trois façons\u00a0: lister, lire, mesurer.`,
       ],
       reflectionPrompts: [
         'Quelle idée reçue n’a pas résisté à cette journée ?',
