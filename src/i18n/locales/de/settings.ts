@@ -43,7 +43,7 @@ export const settings = {
     nothingNew: {
       title: 'Alles schon da',
       message:
-        'Alles aus dieser Sicherung ist schon auf diesem Handy, im selben oder einem neueren Stand.',
+        'Alles aus dieser Sicherung ist schon auf diesem Gerät, im selben oder einem neueren Stand.',
     },
     failed: 'Laden nicht möglich',
     untouched: 'Deine Bibliothek ist unverändert.',
@@ -51,7 +51,7 @@ export const settings = {
       foreign:
         'Diese Datei ist keine Sicherung von Temavia. Suche eine ZIP-Datei, deren Name mit Temavia beginnt.',
       truncated:
-        'Das Ende dieser Datei fehlt. Lade sie noch einmal herunter oder kopiere sie erneut.',
+        'Das Ende dieser Datei fehlt. Kopiere sie erneut oder lade sie neu herunter.',
       damaged:
         'Diese Sicherung ist beschädigt. Versuch es mit einer anderen Kopie.',
       newer:
@@ -68,7 +68,7 @@ export const settings = {
     first: {
       title: 'Alle Daten löschen?',
       message:
-        'Damit entfernst du alle Reisen, Notizen, Übersetzungen, Fotos, Berichte und Einstellungen von diesem Handy. Sichere sie vorher in einer Datei, wenn du sie behalten willst.',
+        'Damit entfernst du alle Reisen, Notizen, Übersetzungen, Fotos, Berichte und Einstellungen von diesem Gerät. Sichere sie vorher in einer Datei, wenn du sie behalten willst.',
       confirm: 'Weiter',
     },
     second: {
@@ -82,13 +82,13 @@ export const settings = {
     failed: {
       title: 'Noch nicht alles gelöscht',
       message:
-        'Ein Teil deiner Daten ist vielleicht noch auf diesem Handy. Wenn du Temavia schließt, wird der Rest beim nächsten Start gelöscht.',
+        'Ein Teil deiner Daten ist vielleicht noch auf diesem Gerät. Wenn du Temavia schließt, wird der Rest beim nächsten Start gelöscht.',
     },
   },
   promises: {
     noAccounts:
-      'Kein Konto, kein Tracking, keine Werbung. Daten werden weder verkauft noch geteilt.',
-    onDevice: 'Alle deine Daten liegen auf diesem Handy.',
+      'Kein Konto, kein Tracking, keine Werbung. Daten werden weder verkauft noch weitergegeben.',
+    onDevice: 'Alle deine Daten liegen auf diesem Gerät.',
     onlyWhenAsked: 'Die KI arbeitet nur, wenn du sie fragst.',
   },
   privacy: {
@@ -117,7 +117,7 @@ export const settings = {
       translate: {
         name: 'Übersetzen',
         sends:
-          'Der Text und seine beiden Sprachen. Gesprochenes wird möglichst auf dem Handy zu Text. Sonst wird die Aufnahme gesendet und dann gelöscht.',
+          'Der Text und seine beiden Sprachen. Gesprochenes wird möglichst auf dem Gerät zu Text. Sonst wird die Aufnahme gesendet und dann gelöscht.',
       },
       photo: {
         name: 'Fotofrage stellen',
@@ -155,7 +155,7 @@ export const settings = {
       },
       textReader: {
         name: 'Google ML Kit',
-        role: 'Liest den Text in deinen Fotos auf dem Handy und sendet beides nicht. Die eine Ausnahme: Es kann von sich aus Nutzungsdaten an Google senden. Unter Android lassen wir den Teil weg, der sie hochlädt. Unter iOS lässt es sich nicht abschalten.',
+        role: 'Liest den Text in deinen Fotos auf dem Gerät und sendet weder Text noch Fotos. Die einzige Ausnahme: Es kann von sich aus Nutzungsdaten an Google senden. Unter Android lassen wir den Teil weg, der sie hochlädt. Unter iOS lässt es sich nicht abschalten.',
       },
     },
   },

@@ -140,7 +140,7 @@ export const settings = {
     parties: {
       server: {
         name: 'Our server',
-        role: 'Answers each request and keeps none of its content. To limit abuse, it counts requests under a code made from your internet address, which changes every day.',
+        role: 'Answers each request and keeps none of its content. To limit abuse, it counts requests under a code made from your internet address. The code changes every day.',
       },
       ai: {
         name: 'AI provider',

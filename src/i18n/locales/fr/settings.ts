@@ -110,7 +110,7 @@ export const settings = {
       route: {
         name: 'Créer ou reprendre un itinéraire',
         sends:
-          'La ville, le sujet, les dates, le profil, la langue des réponses et les questions reprises. Une reprise y ajoute les jours déjà reçus.',
+          'La ville, le sujet, les dates, le profil, la langue des réponses et les questions emportées. Une reprise y ajoute les jours déjà reçus.',
       },
       pin: {
         name: 'Ajouter votre propre étape',
@@ -123,7 +123,7 @@ export const settings = {
           'Le texte et ses deux langues. La voix est transcrite sur ce téléphone si possible. Sinon, l’enregistrement est envoyé, puis supprimé.',
       },
       photo: {
-        name: 'Interroger une photo',
+        name: 'Poser une question photo',
         sends:
           'La photo sans ses métadonnées, le texte lu, votre question, les échanges précédents et la langue des réponses. Dans un voyage, aussi la ville, le sujet et l’étape.',
       },
@@ -146,7 +146,7 @@ export const settings = {
     parties: {
       server: {
         name: 'Notre serveur',
-        role: 'Il répond à chaque requête sans en garder le contenu. Pour limiter les abus, il compte les requêtes sous un code tiré de votre adresse IP, qui change chaque jour.',
+        role: 'Il répond à chaque demande sans en garder le contenu. Pour limiter les abus, il compte les demandes sous un code renouvelé chaque jour, tiré de votre adresse IP.',
       },
       ai: {
         name: 'Fournisseur d’IA',
@@ -158,7 +158,7 @@ export const settings = {
       },
       textReader: {
         name: 'Google ML Kit',
-        role: 'Il lit le texte de vos photos sur ce téléphone, sans envoyer ni l’un ni les autres. Seule exception : il peut envoyer de lui-même des mesures d’usage à Google. Sur Android, nous retirons le composant qui les envoie. Sur iOS, elles ne peuvent pas être désactivées.',
+        role: 'Il lit le texte de vos photos sur ce téléphone et n’envoie ni texte ni photo. Seule exception : il peut envoyer de lui-même des statistiques d’usage à Google. Sur Android, nous retirons le composant qui les envoie. Sur iOS, elles ne peuvent pas être désactivées.',
       },
     },
   },

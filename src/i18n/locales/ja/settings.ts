@@ -31,10 +31,10 @@ export const settings = {
     done: 'バックアップを復元しました',
     changed: '追加・更新した内容：',
     count: {
-      journeys_other: '旅 {{count, number}}件',
-      notes_other: 'メモと振り返り {{count, number}}件',
-      translations_other: '翻訳 {{count, number}}件',
-      photos_other: '写真 {{count, number}}枚',
+      journeys_other: '旅{{count, number}}件',
+      notes_other: 'メモと振り返り{{count, number}}件',
+      translations_other: '翻訳{{count, number}}件',
+      photos_other: '写真{{count, number}}枚',
     },
     nothingNew: {
       title: '復元するものはありません',
@@ -84,12 +84,12 @@ export const settings = {
     noAccounts:
       'アカウント、追跡、広告はありません。データの販売や共有もしません。',
     onDevice: 'データはすべてこの端末に保存されます。',
-    onlyWhenAsked: 'AIは操作したときだけ動きます。',
+    onlyWhenAsked: 'AIが動くのは、あなたが操作したときだけです。',
   },
   privacy: {
     title: '操作ごとに送信される内容',
     intro:
-      '操作をタップするか都市名を入力するまで、Temaviaは何も送信しません。送信される内容は以下がすべてです。',
+      'ボタンをタップするか都市名を入力するまで、Temaviaは何も送信しません。送信される内容は以下がすべてです。',
     actionsHeading: '操作',
     partiesHeading: '送信先',
     sentTo: '送信先',
@@ -127,7 +127,7 @@ export const settings = {
       map: {
         name: '地図を開く',
         sends:
-          '表示している範囲を送ります。スポットをマップアプリで開くと、その場所がアプリに渡されます。Temaviaが現在地を求めることはありません。',
+          '表示している範囲を送ります。スポットを地図アプリで開くと、その場所がアプリに渡されます。Temaviaが現在地を求めることはありません。',
       },
       share: {
         name: '書き出す・バックアップする',
@@ -145,7 +145,7 @@ export const settings = {
         role: 'ルート、翻訳、回答、レポートを作成します。サーバーから渡すのは内容だけで、IPアドレスは渡しません。保存期間はプロバイダーの規約によります。',
       },
       maps: {
-        name: 'Google マップ',
+        name: 'Googleマップ',
         role: '地図を開いたときに地図を表示します。その際、Googleのプライバシーポリシーに基づき、IPアドレスと端末の情報がGoogleに伝わります。',
       },
       textReader: {

@@ -14,7 +14,7 @@ export const settings = {
     photos: '사진 {{size}}',
     rest: '경로와 메모 {{size}}',
   },
-  keepOpen: '끝날 때까지 Temavia를 열어 두세요.',
+  keepOpen: '끝날 때까지 Temavia를 닫지 말아 주세요.',
   backup: {
     action: '파일로 백업',
     running: '백업 중…',
@@ -50,7 +50,7 @@ export const settings = {
         '파일의 끝부분이 잘려 있습니다. 다시 다운로드하거나 복사해 주세요.',
       damaged: '백업이 손상되었습니다. 다른 사본으로 시도해 주세요.',
       newer:
-        '더 최신 버전의 Temavia에서 만든 백업입니다. 앱을 업데이트한 뒤 다시 시도해 주세요.',
+        '상위 버전의 Temavia에서 만든 백업입니다. 앱을 업데이트한 뒤 다시 시도해 주세요.',
       unsafePath: '백업 외부를 가리키는 경로가 있어 안전하게 열 수 없습니다.',
       oversized: '파일이 너무 큽니다.',
       repacked:
@@ -86,10 +86,10 @@ export const settings = {
     onlyWhenAsked: 'AI는 요청할 때만 실행됩니다.',
   },
   privacy: {
-    title: '동작별로 전송되는 내용',
+    title: '기능별로 전송되는 내용',
     intro:
-      '동작을 탭하거나 도시를 입력하기 전에는 Temavia가 아무것도 보내지 않습니다. 아래가 전체 목록입니다.',
-    actionsHeading: '동작',
+      '버튼을 누르거나 도시를 입력하기 전에는 Temavia가 아무것도 보내지 않습니다. 아래가 전체 목록입니다.',
+    actionsHeading: '기능',
     partiesHeading: '받는 곳',
     sentTo: '받는 곳',
     actions: {
@@ -116,7 +116,7 @@ export const settings = {
       photo: {
         name: '사진 질문',
         sends:
-          '메타데이터를 뺀 사진, 읽어 낸 글자, 질문, 이전 질문과 답변, 답변 언어를 보냅니다. 여정 중에는 도시, 주제, 방문지도 보냅니다.',
+          '메타데이터를 뺀 사진, 인식된 텍스트, 질문, 이전 질문과 답변, 답변 언어를 보냅니다. 여정 중에는 도시, 주제, 방문지도 보냅니다.',
       },
       report: {
         name: '보고서 생성',
@@ -145,11 +145,11 @@ export const settings = {
       },
       maps: {
         name: 'Google 지도',
-        role: '지도를 열면 지도를 그립니다. 이때 Google의 개인정보처리방침에 따라 IP 주소와 기기 정보가 Google에 전달됩니다.',
+        role: '지도를 열었을 때 화면에 표시합니다. 이때 Google의 개인정보처리방침에 따라 IP 주소와 기기 정보가 Google에 전달됩니다.',
       },
       textReader: {
         name: 'Google ML Kit',
-        role: '사진 속 글자를 휴대폰에서 읽으며 사진과 글자는 보내지 않습니다. 유일한 예외로, 사용 통계를 스스로 Google에 보낼 수 있습니다. Android에서는 전송 기능을 제거했지만 iOS에서는 끌 수 없습니다.',
+        role: '사진 속 텍스트를 휴대폰에서 인식하며 사진과 텍스트는 보내지 않습니다. 유일한 예외로, 사용 통계를 자동으로 Google에 보낼 수 있습니다. Android에서는 전송 기능을 제거했지만 iOS에서는 끌 수 없습니다.',
       },
     },
   },

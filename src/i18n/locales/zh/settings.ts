@@ -21,7 +21,7 @@ export const settings = {
     empty: '还没有可备份的内容。',
     failed: '无法备份',
     oversized:
-      '你的旅程库太大，无法放入一个备份。请先导出并删除几个旅程，然后重试。',
+      '你的旅程库太大，无法放入一个备份。请先导出并删除几段旅程，然后重试。',
     limits:
       '一个备份最大 {{total}}，其中文字不超过 {{rows}}，每张照片不超过 {{entry}}。',
   },
@@ -31,7 +31,7 @@ export const settings = {
     done: '备份已恢复',
     changed: '已添加或更新：',
     count: {
-      journeys_other: '{{count, number}}个旅程',
+      journeys_other: '{{count, number}}段旅程',
       notes_other: '{{count, number}}条笔记和反思',
       translations_other: '{{count, number}}条翻译',
       photos_other: '{{count, number}}张照片',
@@ -47,7 +47,7 @@ export const settings = {
         '这不是 Temavia 的备份文件。请查找名称以 Temavia 开头的 zip 文件。',
       truncated: '文件不完整。请重新下载或复制。',
       damaged: '这个备份已损坏。请尝试其他副本。',
-      newer: '这个备份由更新版本的 Temavia 创建。请更新应用后重试。',
+      newer: '这个备份由较新版本的 Temavia 创建。请更新应用后重试。',
       unsafePath: '文件中含有指向备份之外的路径，无法安全打开。',
       oversized: '文件太大。',
       repacked:
@@ -85,7 +85,7 @@ export const settings = {
     title: '每项操作会发送什么',
     intro:
       '在你点按某项操作或输入城市之前，Temavia 不会发送任何内容。以下是完整清单。',
-    actionsHeading: '当你…',
+    actionsHeading: '你的操作',
     partiesHeading: '接收方',
     sentTo: '发送至',
     actions: {
@@ -96,11 +96,11 @@ export const settings = {
       route: {
         name: '生成或继续生成路线',
         sends:
-          '城市、主题、日期、学习者类型、回答语言，以及你带来的问题。继续生成时还会发送已收到的每日安排。',
+          '城市、主题、日期、学习者类型、回答语言，以及你带上的问题。继续生成时还会发送已收到的每日安排。',
       },
       pin: {
         name: '添加自己的站点',
-        sends: '地点名称和城市范围，用于确定图钉位置。不使用 AI。',
+        sends: '地点名称和城市范围，用于在地图上标记。不使用 AI。',
       },
       translate: {
         name: '翻译',
@@ -130,15 +130,15 @@ export const settings = {
     parties: {
       server: {
         name: '我们的服务器',
-        role: '处理每个请求，不保留任何内容。为防止滥用，它用由你的网络地址生成的代码统计请求次数，该代码每天更换。',
+        role: '处理每个请求，不保留任何内容。为防止滥用，它会根据你的 IP 地址生成代码来统计请求次数，该代码每天更换。',
       },
       ai: {
         name: 'AI 服务商',
-        role: '负责生成路线、翻译、回答和报告。我们的服务器只转交内容，不转交你的网络地址。请求保留多久取决于它自己的条款。',
+        role: '负责生成路线、翻译、回答和报告。我们的服务器只转交内容，不转交你的 IP 地址。请求保留多久取决于它自己的条款。',
       },
       maps: {
         name: 'Google 地图',
-        role: '在你打开地图后绘制地图。届时 Google 会依照其隐私政策获得你的网络地址和设备信息。',
+        role: '在你打开地图后绘制地图。届时 Google 会依照其隐私政策获得你的 IP 地址和设备信息。',
       },
       textReader: {
         name: 'Google ML Kit',
