@@ -15,17 +15,19 @@ export async function markCompleted(
   ]);
 }
 
-export async function reopenJourney(
+export function reopenJourney(
   { db, today }: Runtime,
   journeyId: string,
 ): Promise<void> {
-  const journey = await journeyTable.find(db, journeyId);
-  if (!journey || journey.status === 'generating') return;
-  await db.write([
-    journeyChange(journeyId, {
-      status: journey.routeComplete ? 'active' : 'partial',
-      // Reopened before its last day, a journey still completes by itself.
-      reopened: today.getState() > lastDate(journey),
-    }),
-  ]);
+  return db.withWriteLock(async write => {
+    const journey = await journeyTable.find(db, journeyId);
+    if (!journey || journey.status === 'generating') return;
+    await write([
+      journeyChange(journeyId, {
+        status: journey.routeComplete ? 'active' : 'partial',
+        // Reopened before its last day, a journey still completes by itself.
+        reopened: today.getState() > lastDate(journey),
+      }),
+    ]);
+  });
 }

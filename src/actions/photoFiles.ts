@@ -6,15 +6,17 @@ import type { Runtime } from './runtime';
  * that let go of them. It never fails: the next launch sweeps what it misses.
  */
 export async function removeUnusedPhotos(
-  { db, services }: Runtime,
+  { db, services, inTurn }: Runtime,
   paths: string[],
 ): Promise<void> {
   if (paths.length === 0) return;
   try {
-    const inUse = await readPhotoPathsInUse(db);
-    for (const path of new Set(paths)) {
-      if (!inUse.has(path)) await services.files.remove(path);
-    }
+    await inTurn.photoFiles(async () => {
+      const inUse = await readPhotoPathsInUse(db);
+      for (const path of new Set(paths)) {
+        if (!inUse.has(path)) await services.files.remove(path);
+      }
+    });
   } catch {
     // Without knowing what is in use, keeping everything is the safe choice.
   }
@@ -31,5 +33,5 @@ export function sweepPhotos(app: Runtime) {
   });
 }
 
-/** Await this before adding to `photos`: until its row is committed, a file looks orphaned. */
+/** Await this before adding to `photos` out of turn: until its row is committed, a file looks orphaned. */
 export const stopPhotoSweep = (app: Runtime) => app.jobs.cancel(SWEEP);

@@ -1,7 +1,8 @@
 import { LIMITS } from '@temavia/contract';
+import { throwIfAborted } from '../domain/abort';
 import { captureTimes } from '../domain/dates';
 import type { PhotoQuestion } from '../domain/entities';
-import { Failure, throwStorageFailure } from '../domain/failure';
+import { throwStorageFailure } from '../domain/failure';
 import { newId } from '../domain/ids';
 import { readJourneyOf, readQuestionsAbout } from '../storage/photoQuestions';
 import { photoQuestionTable } from '../storage/tables';
@@ -50,7 +51,7 @@ export async function fetchPhotoAnswer(
     image,
     signal,
   );
-  if (signal.aborted) throw new Failure('offline');
+  throwIfAborted(signal);
   const { answer, period = '', significance = '' } = reply;
   return { answer, period, significance, answerLang: nativeLang };
 }
@@ -73,11 +74,11 @@ export async function askKeptPhoto(
     async signal => {
       const answer = await fetchPhotoAnswer(app, kept, signal);
       // It may have been moved or deleted while the answer was on its way.
-      const current = await read();
-      if (!current) return;
-      await app.db.write([
-        photoQuestionTable.overwrite({ ...current, ...answer }),
-      ]);
+      await app.db.withWriteLock(async write => {
+        const current = await read();
+        if (!current) return;
+        await write([photoQuestionTable.overwrite({ ...current, ...answer })]);
+      });
     },
   );
 }
@@ -99,11 +100,13 @@ export function askFollowUp(
         { ...earlier, ...asked },
         signal,
       );
-      const [current] = await readQuestionsAbout(app.db, imagePath);
-      if (!current) return;
-      await app.db.write([
-        photoQuestionTable.insert({ ...current, ...asked, ...answer }),
-      ]);
+      await app.db.withWriteLock(async write => {
+        const [current] = await readQuestionsAbout(app.db, imagePath);
+        if (!current) return;
+        await write([
+          photoQuestionTable.insert({ ...current, ...asked, ...answer }),
+        ]);
+      });
     },
   );
 }

@@ -1,15 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 import type { RunningCamera } from '../device/camera';
 import type { Folder } from '../device/files';
+import { throwIfAborted } from '../domain/abort';
 import { captureTimes } from '../domain/dates';
 import type { PhotoQuestion } from '../domain/entities';
-import { Failure, type FailureReason } from '../domain/failure';
+import type { FailureReason } from '../domain/failure';
 import { newId } from '../domain/ids';
+import { withCurrentFiling } from '../storage/filing';
 import { pathsOf, type PhotoFiles } from '../storage/photoFiles';
-import { withoutDeletedParents } from '../storage/photoQuestions';
 import { photoQuestionTable } from '../storage/tables';
 import { encodePhoto } from './photoEncoding';
 import { stopPhotoSweep } from './photoFiles';
+import { removeUnusedPhotos } from './photoFiles';
 import { fetchPhotoAnswer } from './photoQuestions';
 import { readPhotoText } from './photoText';
 import type { Runtime } from './runtime';
@@ -65,8 +67,9 @@ export function createShot(app: Runtime, request: ShotRequest) {
   async function drop(failure: FailureReason | null) {
     state.setState({ stage: 'dropped', failure });
     await Promise.allSettled(
-      pathsOf([waiting, kept]).map(path => files.remove(path)),
+      pathsOf([waiting]).map(path => files.remove(path)),
     );
+    await removeUnusedPhotos(app, pathsOf([kept]));
   }
 
   /** The files go first, so that no row is ever without them. */
@@ -77,8 +80,10 @@ export function createShot(app: Runtime, request: ShotRequest) {
       await files.move(waiting[file], kept[file]);
       revise({ [file]: kept[file] });
     }
-    revise(await withoutDeletedParents(app.db, draft()));
-    await app.db.write([photoQuestionTable.insert(draft())]);
+    await app.db.withWriteLock(async write => {
+      revise(await withCurrentFiling(app.db, draft()));
+      await write([photoQuestionTable.insert(draft())]);
+    });
     state.setState({ stage: 'saved' });
   }
 
@@ -112,7 +117,7 @@ export function createShot(app: Runtime, request: ShotRequest) {
         await files.write(waiting.thumbnailPath, thumbnail);
         state.setState({ stage: 'reading' });
         revise({ ocrText: await readPhotoText(app, draft(), signal) });
-        if (signal.aborted) throw new Failure('unexpected');
+        throwIfAborted(signal);
       });
       await (outcome.ok ? finish({ ask: true }) : drop(outcome.failure));
     },

@@ -21,8 +21,6 @@ export function setVisited(
   ]);
 }
 
-let lastEdit: Promise<unknown> = Promise.resolve();
-
 /**
  * Edits take turns, since each renumbers what it has read. An unfinished route is left
  * alone: Resume relies on its stops' orders.
@@ -32,7 +30,7 @@ function editStops(
   journeyId: string,
   edit: (days: { id: string; stopIds: string[] }[]) => Statement[],
 ): Promise<void> {
-  const edited = lastEdit.then(async () => {
+  return db.withWriteLock(async write => {
     const plan = await readJourneyPlan(db, journeyId);
     if (!plan?.journey.routeComplete) return;
     const changes = edit(
@@ -43,11 +41,8 @@ function editStops(
           .map(stop => stop.id),
       })),
     );
-    if (changes.length > 0)
-      await db.write([...changes, journeyChange(journeyId)]);
+    if (changes.length > 0) await write([...changes, journeyChange(journeyId)]);
   });
-  lastEdit = edited.catch(() => {});
-  return edited;
 }
 
 const without = (ids: string[], id: string) =>

@@ -1,6 +1,6 @@
 import type { PhotoQuestion } from '../domain/entities';
 import type { Database } from './database';
-import { journeyTable, photoQuestionTable, stopTable } from './tables';
+import { journeyTable, photoQuestionTable } from './tables';
 
 /** Every question about one picture, in the order of asking. */
 export function readQuestionsAbout(
@@ -38,20 +38,4 @@ export async function readJourneyOf(
   { journeyId }: PhotoQuestion,
 ) {
   return journeyId === null ? null : journeyTable.find(db, journeyId);
-}
-
-/** An unsaved photo can outlive its stop, or its journey; it then goes to Unfiled. */
-export async function withoutDeletedParents(
-  db: Database,
-  question: PhotoQuestion,
-): Promise<PhotoQuestion> {
-  const [journey, stop] = await Promise.all([
-    readJourneyOf(db, question),
-    question.stopId === null ? null : stopTable.find(db, question.stopId),
-  ]);
-  return {
-    ...question,
-    journeyId: journey?.id ?? null,
-    stopId: stop?.id ?? null,
-  };
 }

@@ -5,6 +5,7 @@ import { TitleBar } from '../../../components/frame/TitleBar';
 import { AppText } from '../../../components/ui/AppText';
 import { routeTally } from '../../../domain/routeOutline';
 import { currentStatus } from '../../../domain/status';
+import { useLiveJourney } from '../../../hooks/useLiveJourney';
 import { useToday } from '../../../hooks/useRuntime';
 import { joinFacts } from '../../../i18n/joinFacts';
 import type { RouteOutline } from '../../../storage/routeOutline';
@@ -18,7 +19,7 @@ const SEPARATOR = '\u00a0·\u00a0';
 
 export function RouteTitle({ outline: { journey, days }, children }: Props) {
   const { t } = useTranslation();
-  const status = currentStatus(journey, useToday());
+  const status = currentStatus(useLiveJourney(journey), useToday());
   const { stops, visitedStops } = routeTally(days);
   const progress = joinFacts(
     stops > 0 &&

@@ -9,6 +9,7 @@ import { Button } from '../../../components/ui/Button';
 import { dayIndexOn } from '../../../domain/dates';
 import { openingSpot, type RouteSpot } from '../../../domain/routeOutline';
 import { useAction } from '../../../hooks/useAction';
+import { useLiveJourney } from '../../../hooks/useLiveJourney';
 import { useJob, useToday } from '../../../hooks/useRuntime';
 import type { RouteOutline } from '../../../storage/routeOutline';
 import { themedStyles } from '../../../theme/themedStyles';
@@ -46,9 +47,8 @@ export function RouteView({ outline, stopId }: Props) {
   const [mapDay, setMapDay] = useState<number | 'all'>('all');
   const scroll = useDayScroll(days, opening, setListDay);
   const job = useJob(routeJobKey(journey.id));
-  // On a full disk, a failed route cannot even store that it has stopped.
-  const isGenerating =
-    job.running || (journey.status === 'generating' && !job.failure);
+  const { status } = useLiveJourney(journey);
+  const isGenerating = job.running || status === 'generating';
 
   useArrivalAnnouncements(outline);
   usePreventRemove(view === 'editor', () => setView('list'));
