@@ -1,14 +1,25 @@
 import { splitPath, type FileStore, type Folder } from '../../src/device/files';
 import { throwStorageFailure } from '../../src/domain/failure';
 
+declare global {
+  interface FileSystemFileHandle {
+    move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+  }
+}
+
+const folders = new Map<Folder, FileSystemDirectoryHandle>();
 const objectUrls = new Map<string, string>();
 // Opening a file to append copies all of it, so a writer stays open until the file is next used.
 const appenders = new Map<string, FileSystemWritableFileStream>();
 
 async function openFolder(folder: Folder) {
-  return (await navigator.storage.getDirectory()).getDirectoryHandle(folder, {
-    create: true,
-  });
+  const handle =
+    folders.get(folder) ??
+    (await (
+      await navigator.storage.getDirectory()
+    ).getDirectoryHandle(folder, { create: true }));
+  folders.set(folder, handle);
+  return handle;
 }
 
 async function finishAppending(path: string) {
@@ -74,8 +85,9 @@ export const browserFiles: FileStore = {
     appendToFile(path, content).catch(throwStorageFailure),
 
   async move(from, to) {
-    await browserFiles.write(to, await browserFiles.read(from));
-    await browserFiles.remove(from);
+    const { folder, name } = splitPath(to);
+    await (await openHandle(from)).move(await openFolder(folder), name);
+    [from, to].forEach(forgetUrl);
   },
 
   async remove(path) {
@@ -109,7 +121,7 @@ export const browserFiles: FileStore = {
   },
 
   async clear(folder) {
-    for (const { path } of await browserFiles.list(folder))
-      await browserFiles.remove(path);
+    const files = await browserFiles.list(folder);
+    await Promise.all(files.map(({ path }) => browserFiles.remove(path)));
   },
 };
