@@ -6,14 +6,11 @@ import { SETTINGS_KEY } from './settings';
 /** Stands from the start of an erase until nothing is left. */
 const ERASING_KEY = 'temavia.erasing';
 
-async function removeEverything({ services, jobs }: Runtime): Promise<void> {
+async function removeEverything({ services, db }: Runtime): Promise<void> {
   const { sql, files, keyValues } = services;
   const steps = [
-    () => jobs.cancelAll(),
     // From here until it is opened again, the database refuses every write.
-    () => sql.destroy(),
-    // A write that was in flight may have gone on to start a request.
-    () => jobs.cancelAll(),
+    () => db.withWriteLock(() => sql.destroy()),
     ...FOLDERS.map(folder => () => files.clear(folder)),
     () => keyValues.removeItem(SETTINGS_KEY),
   ];
@@ -30,6 +27,15 @@ export async function finishInterruptedErase(app: Runtime): Promise<void> {
     await removeEverything(app);
 }
 
+async function startAfresh(app: Runtime): Promise<void> {
+  await removeEverything(app);
+  await app.db.open();
+  await app.jobs.cancelAll();
+  app.transient.setState(app.transient.getInitialState(), true);
+  app.settings.setState(app.settings.getInitialState(), true);
+  app.reads.clear();
+}
+
 /**
  * After a failure, let the learner do nothing but call it again: the next launch
  * would finish the erase, and take along whatever they had added since.
@@ -37,9 +43,8 @@ export async function finishInterruptedErase(app: Runtime): Promise<void> {
 export async function eraseAll(app: Runtime): Promise<void> {
   // A phone too full to store the mark must still be able to erase.
   await app.services.keyValues.setItem(ERASING_KEY, 'yes').catch(() => {});
-  await removeEverything(app);
-  await app.db.open();
-  app.transient.setState(app.transient.getInitialState(), true);
-  app.settings.setState(app.settings.getInitialState(), true);
-  app.reads.clear();
+  await app.jobs.whileStopped(
+    () => true,
+    () => app.inTurn.settings(() => startAfresh(app)),
+  );
 }

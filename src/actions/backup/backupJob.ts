@@ -12,16 +12,18 @@ export type OnProgress = (share: number) => void;
 type BackupOutcome<T> = JobOutcome<T> | { ok: false; problem: BackupProblem };
 
 export async function runBackupJob<T>(
-  { jobs }: Runtime,
+  { jobs, inTurn }: Runtime,
   onProgress: OnProgress,
   work: (pacer: Pacer) => Promise<T>,
 ): Promise<BackupOutcome<T>> {
   let problem: BackupProblem | undefined;
   const outcome = await jobs.run({ key: BACKUP_JOB_KEY }, signal =>
-    work(createPacer(signal, onProgress)).catch(error => {
-      if (error instanceof BackupRefusal) problem = error.problem;
-      return throwStorageFailure(error);
-    }),
+    inTurn
+      .photoFiles(() => work(createPacer(signal, onProgress)))
+      .catch(error => {
+        if (error instanceof BackupRefusal) problem = error.problem;
+        return throwStorageFailure(error);
+      }),
   );
   if (outcome.ok) onProgress(1);
   return problem ? { ok: false, problem } : outcome;

@@ -16,7 +16,6 @@ import type { ZipSource } from '../../storage/backup/zipDirectory';
 import { readLibraryRows } from '../../storage/libraryRows';
 import type { TableName } from '../../storage/tables';
 import { routeJobKey } from '../generation';
-import { stopPhotoSweep } from '../photoFiles';
 import type { Runtime } from '../runtime';
 import { discardFiles, runBackupJob, type OnProgress } from './backupJob';
 
@@ -66,24 +65,30 @@ async function fetchArchive(
   };
 }
 
-async function commitMerge(
+function commitMerge(
   { db, jobs }: Runtime,
   inBackup: LibraryRows,
   pacer: Pacer,
 ): Promise<RowChange[]> {
   // A route that went on arriving would write into days that the merge replaces.
-  for (const { id } of inBackup.journeys) await jobs.cancel(routeJobKey(id));
-  const onPhone = await readLibraryRows(db);
-  const merged = mergeLibrary(onPhone, inBackup);
-  refuseUnless(isConsistent(merged), 'damaged');
+  const routes = new Set(inBackup.journeys.map(({ id }) => routeJobKey(id)));
+  return jobs.whileStopped(
+    job => routes.has(job.key),
+    () =>
+      db.withWriteLock(async write => {
+        const onPhone = await readLibraryRows(db);
+        const merged = mergeLibrary(onPhone, inBackup);
+        refuseUnless(isConsistent(merged), 'damaged');
 
-  const changes = libraryChanges(onPhone, merged);
-  const statements = keyReleases(changes);
-  await pacer.each(changes, [AFTER.moves, AFTER.statements], change => {
-    statements.push(changeStatement(change));
-  });
-  await db.write(statements);
-  return changes;
+        const changes = libraryChanges(onPhone, merged);
+        const statements = keyReleases(changes);
+        await pacer.each(changes, [AFTER.moves, AFTER.statements], change => {
+          statements.push(changeStatement(change));
+        });
+        await write(statements);
+        return changes;
+      }),
+  );
 }
 
 /**
@@ -97,7 +102,6 @@ export function restore(
 ) {
   const { files } = app.services;
   return runBackupJob(app, onProgress, async (pacer): Promise<RestoreTally> => {
-    await stopPhotoSweep(app);
     const arriving = new Set<string>();
     try {
       const { library, photos } = await readBackup(
