@@ -4,5 +4,7 @@ import { useAction } from './useAction';
 
 export function useExportJourney() {
   const { t } = useTranslation();
-  return useAction((app, journeyId: string) => exportJourney(app, journeyId, t));
+  return useAction((app, journeyId: string) =>
+    exportJourney(app, journeyId, t),
+  );
 }
