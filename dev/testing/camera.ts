@@ -6,7 +6,6 @@ import type {
   PixelSize,
   RunningCamera,
 } from '../../src/device/camera';
-import type { FileStore } from '../../src/device/files';
 
 /** Its "JPEG" is its size as text. */
 const fakePicture = ({ width, height }: PixelSize): Picture => ({
@@ -17,7 +16,7 @@ const fakePicture = ({ width, height }: PixelSize): Picture => ({
   release() {},
 });
 
-export function createFakeCamera(_files: FileStore) {
+export function createFakeCamera() {
   const camera: CameraService & RunningCamera = {
     hasTorch: true,
     maxZoom: 8,

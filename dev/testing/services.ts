@@ -59,7 +59,7 @@ export function createTestServices() {
   const files = createMemoryFiles();
   return {
     api: createFakeModelApi(),
-    camera: createFakeCamera(files),
+    camera: createFakeCamera(),
     clipboard: { async copy(_text: string) {} },
     deviceLanguages: () => ['en-GB'],
     documentPicker: createFakeDocumentPicker(files),

@@ -1,14 +1,10 @@
 import { nowInstant } from '../domain/dates';
-import type { Journey } from '../domain/entities';
+import type { Journey, JourneyPlan } from '../domain/entities';
 import { Failure, type FailureReason } from '../domain/failure';
 import { newId } from '../domain/ids';
 import type { JourneyDraft } from '../domain/journeyDraft';
 import { journeyRemoval } from '../storage/journeyRemoval';
-import {
-  journeyChange,
-  readJourneyPlan,
-  type JourneyPlan,
-} from '../storage/journeys';
+import { journeyChange, readJourneyPlan } from '../storage/journeys';
 import { readRecordCounts } from '../storage/record';
 import { journeyTable } from '../storage/tables';
 import type { JobStatus } from './jobs';

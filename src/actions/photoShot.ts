@@ -132,10 +132,14 @@ export function createShot(app: Runtime, request: ShotRequest) {
     },
 
     /** Also takes back a photo that was saved while the learner was deciding. */
-    async discard() {
-      await app.jobs.cancel(job.key);
-      if (isAt('saved')) await app.db.write([photoQuestionTable.remove(id)]);
-      await drop(null);
-    },
+    discard: () =>
+      app.jobs.whileStopped(
+        ({ key }) => key === job.key,
+        async () => {
+          if (isAt('saved'))
+            await app.db.write([photoQuestionTable.remove(id)]);
+          await drop(null);
+        },
+      ),
   };
 }

@@ -1,10 +1,11 @@
 import type { RouteRequest } from '@temavia/contract';
 import type { RoutePart } from '../api/modelApi';
 import type { Statement } from '../device/sql';
+import type { JourneyPlan } from '../domain/entities';
 import { Failure } from '../domain/failure';
 import { newId } from '../domain/ids';
 import { whereabouts } from '../domain/journeyDraft';
-import { journeyChange, type JourneyPlan } from '../storage/journeys';
+import { journeyChange } from '../storage/journeys';
 import { dayTable, stopTable } from '../storage/tables';
 import type { Runtime } from './runtime';
 

@@ -4,8 +4,6 @@ import type { Journey, JourneyPlan } from '../domain/entities';
 import type { Database } from './database';
 import { dayTable, journeyTable, stopTable } from './tables';
 
-export type { JourneyPlan };
-
 export async function readJourneyPlan(
   db: Database,
   journeyId: string,
