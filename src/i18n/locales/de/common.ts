@@ -84,6 +84,8 @@ export const common = {
       'Auf den Speicher konnte nicht zugegriffen werden. Versuch es erneut.',
     storageNewer:
       'Sie stammt aus einer neueren Version von Temavia. Aktualisiere die App.',
+    eraseUnfinished:
+      'Ein Teil deiner Daten ist vielleicht noch auf diesem Gerät. Versuch es erneut.',
     unexpected: 'Das hat nicht geklappt. Versuch es erneut.',
   },
   readFailed: 'Laden fehlgeschlagen',

@@ -80,6 +80,7 @@ export const common = {
       "This phone's storage couldn't be read or written. Try again.",
     storageNewer:
       'It was saved by a newer version of Temavia. Update the app to open it.',
+    eraseUnfinished: 'Some of your data may still be on this phone. Try again.',
     unexpected: "That didn't work. Try again.",
   },
   readFailed: "Couldn't load this",

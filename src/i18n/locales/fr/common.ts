@@ -86,6 +86,8 @@ export const common = {
     storageFailed: 'Impossible d’accéder au stockage du téléphone. Réessayez.',
     storageNewer:
       'Elle a été enregistrée par une version plus récente de Temavia. Mettez l’app à jour.',
+    eraseUnfinished:
+      'Il reste peut-être des données sur ce téléphone. Réessayez.',
     unexpected: 'Cela n’a pas fonctionné. Réessayez.',
   },
   readFailed: 'Chargement impossible',

@@ -80,6 +80,8 @@ export const common = {
       '휴대폰 저장 공간을 읽거나 쓸 수 없습니다. 다시 시도해 주세요.',
     storageNewer:
       '상위 버전의 Temavia에서 저장되었습니다. 앱을 업데이트해 주세요.',
+    eraseUnfinished:
+      '일부 데이터가 이 휴대폰에 남아 있을 수 있습니다. 다시 시도해 주세요.',
     unexpected: '문제가 발생했습니다. 다시 시도해 주세요.',
   },
   readFailed: '불러오지 못했습니다',

@@ -74,6 +74,7 @@ export const common = {
     storageFull: '手机存储空间已满，请清理后重试。',
     storageFailed: '无法读写手机存储，请重试。',
     storageNewer: '数据由较新版本的 Temavia 保存，请更新应用后再打开。',
+    eraseUnfinished: '这部手机上可能还留有部分数据，请重试。',
     unexpected: '操作未成功，请重试。',
   },
   readFailed: '无法加载',
