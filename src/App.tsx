@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -18,7 +18,8 @@ import { useSurroundings } from './hooks/useSurroundings';
 import { createI18n } from './i18n';
 import { RootStack } from './navigation/RootStack';
 import type { Services } from './services';
-import { themedStyles, useThemeName } from './theme/themedStyles';
+import { ThemeName } from './theme/themedStyles';
+import { PALETTES } from './theme/tokens';
 
 interface Props {
   services: Services;
@@ -30,6 +31,7 @@ export function App({ services, onReady }: Props) {
   const [app] = useState(() => createRuntime(services));
   const [i18n] = useState(() => createI18n(app.settings.getState().uiLang));
   const { ready, failure, retry } = useLaunch(app, onReady);
+  const theme = useColorScheme() === 'dark' ? 'dark' : 'light';
   useSurroundings(app);
 
   // Android can unmount the app and keep its JavaScript; the next mount could not stop these.
@@ -44,22 +46,26 @@ export function App({ services, onReady }: Props) {
   );
 
   return (
-    <GestureHandlerRootView style={useStyles().root}>
+    <GestureHandlerRootView
+      style={{ flex: 1, backgroundColor: PALETTES[theme].page }}
+    >
       <StatusBar
-        barStyle={useThemeName() === 'dark' ? 'light-content' : 'dark-content'}
+        barStyle={theme === 'dark' ? 'light-content' : 'dark-content'}
       />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RuntimeContext value={app}>
           <QueryClientProvider client={app.reads}>
             <I18nextProvider i18n={i18n}>
-              <CrashGuard>
-                {ready && <RootStack />}
-                {failure && (
-                  <Breakdown launchFailure={failure} onRetry={retry} />
-                )}
-                <DialogHost />
-                <ToastHost />
-              </CrashGuard>
+              <ThemeName value={theme}>
+                <CrashGuard>
+                  {ready && <RootStack />}
+                  {failure && (
+                    <Breakdown launchFailure={failure} onRetry={retry} />
+                  )}
+                  <DialogHost />
+                  <ToastHost />
+                </CrashGuard>
+              </ThemeName>
             </I18nextProvider>
           </QueryClientProvider>
         </RuntimeContext>
@@ -67,7 +73,3 @@ export function App({ services, onReady }: Props) {
     </GestureHandlerRootView>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  root: { flex: 1, backgroundColor: colors.page },
-}));

@@ -2,19 +2,30 @@ import type { SqlDriver } from '../../src/device/sql';
 import type { SqlOperation } from './sqlWorker';
 
 let worker: Worker | undefined;
+let lastId = 0;
+const waiting = new Map<
+  number,
+  (reply: { result: never; error?: string }) => void
+>();
+
+function startWorker() {
+  const started = new Worker(new URL('./sqlWorker.ts', import.meta.url), {
+    type: 'module',
+  });
+  started.onmessage = ({ data }) => {
+    waiting.get(data.id)?.(data);
+    waiting.delete(data.id);
+  };
+  return started;
+}
 
 function ask<T>(operation: SqlOperation, ...args: unknown[]): Promise<T> {
   return new Promise((resolve, reject) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = ({ data }) => {
-      port1.close();
-      if ('error' in data) reject(new Error(data.error));
-      else resolve(data.result);
-    };
-    worker ??= new Worker(new URL('./sqlWorker.ts', import.meta.url), {
-      type: 'module',
-    });
-    worker.postMessage({ operation, args }, [port2]);
+    const id = ++lastId;
+    waiting.set(id, ({ result, error }) =>
+      error ? reject(new Error(error)) : resolve(result),
+    );
+    (worker ??= startWorker()).postMessage({ id, operation, args });
   });
 }
 

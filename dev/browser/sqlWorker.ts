@@ -16,7 +16,8 @@ function opened(): Database {
 const operationsOn = (pool: Awaited<typeof openPool>) => ({
   open() {
     db ??= new pool.OpfsSAHPoolDb(FILE);
-    db.exec('PRAGMA foreign_keys = ON');
+    // One tab holds the files anyway, and locking anew costs each statement several file calls.
+    db.exec('PRAGMA foreign_keys = ON; PRAGMA locking_mode = EXCLUSIVE');
   },
   read: (sql: string, args: ReadArgument[]) =>
     opened().selectObjects(sql, args.length ? args : undefined),
@@ -38,15 +39,15 @@ export type SqlOperation = keyof ReturnType<typeof operationsOn>;
 const ready = openPool.then(operationsOn);
 
 self.onmessage = async ({
-  data,
-  ports: [reply],
-}: MessageEvent<{ operation: SqlOperation; args: unknown[] }>) => {
+  data: { id, operation, args },
+}: MessageEvent<{ id: number; operation: SqlOperation; args: unknown[] }>) => {
   try {
     const operations = await ready;
-    reply?.postMessage({
-      result: await Reflect.apply(operations[data.operation], null, data.args),
+    self.postMessage({
+      id,
+      result: await Reflect.apply(operations[operation], null, args),
     });
   } catch (error) {
-    reply?.postMessage({ error: String(error) });
+    self.postMessage({ id, error: String(error) });
   }
 };

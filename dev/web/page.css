@@ -51,6 +51,10 @@ body {
 #route-list {
   display: block;
 }
+/* And painted whole again. A phone draws each view by itself. */
+#route-list > div > div {
+  contain: content;
+}
 
 @media (min-width: 760px) {
   html {

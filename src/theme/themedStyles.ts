@@ -1,9 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { PALETTES, type Palette } from './tokens';
 
-export function useThemeName(): keyof typeof PALETTES {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+/** One subscription to the system's theme serves every text and icon. */
+export const ThemeName = createContext<keyof typeof PALETTES>('light');
+
+export const useThemeName = () => useContext(ThemeName);
 
 export function usePalette(): Palette {
   return PALETTES[useThemeName()];

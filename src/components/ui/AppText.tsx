@@ -2,7 +2,7 @@ import type { Language } from '@temavia/contract';
 import { createContext, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useSetting } from '../../hooks/useRuntime';
-import { usePalette } from '../../theme/themedStyles';
+import { themedStyles } from '../../theme/themedStyles';
 import type { ColorName } from '../../theme/tokens';
 import {
   growthLimitProps,
@@ -31,7 +31,7 @@ export function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const colors = usePalette();
+  const inks = useInks();
   const uiLang = useSetting('uiLang');
   const inheritedLimit = useContext(TextGrowthLimit);
   const usualColor =
@@ -43,9 +43,15 @@ export function AppText({
       {...growthLimitProps(props.maxFontSizeMultiplier ?? inheritedLimit)}
       style={[
         typeStyle(variant, lang ?? uiLang, weight),
-        { color: colors[color ?? usualColor] },
+        inks[color ?? usualColor],
         style,
       ]}
     />
   );
 }
+
+const useInks = themedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { PlannedPlace } from '@temavia/contract';
 import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { setVisited } from '../../actions/stops';
 import type { Journey } from '../../domain/entities';
 import { localLanguage } from '../../domain/languages';
 import type { ReflectionTarget } from '../../domain/record';
@@ -14,7 +13,6 @@ import type { StackScreenProps } from '../../navigation/types';
 export function useScopeFor({ city, countryCode, nativeLang }: Journey) {
   const { t } = useTranslation();
   const navigation = useNavigation<StackScreenProps<'Route'>['navigation']>();
-  const tick = useAction(setVisited);
   const openInMaps = useAction(({ services }, place: PlannedPlace) =>
     services.map
       .openPlace(place, { city, countryCode })
@@ -25,14 +23,13 @@ export function useScopeFor({ city, countryCode, nativeLang }: Journey) {
     () => ({
       lang: nativeLang,
       localLang: localLanguage(countryCode) ?? nativeLang,
-      tick,
       openInMaps,
       write: (target: ReflectionTarget) =>
         navigation.navigate('Reflection', target),
       askCamera: (stopId: string) =>
         navigation.popTo('Tabs', { screen: 'Camera', params: { stopId } }),
     }),
-    [nativeLang, countryCode, tick, openInMaps, navigation],
+    [nativeLang, countryCode, openInMaps, navigation],
   );
 }
 
