@@ -3,6 +3,7 @@ import { samplePlan, storeSamples } from '../../dev/samples';
 import { launchTestApp } from '../../dev/testing/launchTestApp';
 import { renderApp } from '../../dev/testing/renderApp';
 import { createTestServices } from '../../dev/testing/services';
+import { eraseAll } from '../actions/erase';
 import { App } from '../App';
 
 test('Onboarding starts in the device language', async () => {
@@ -42,4 +43,15 @@ test('a database that will not open can be tried again', async () => {
   expect(
     await screen.findByRole('button', { name: 'Start' }),
   ).toBeOnTheScreen();
+});
+
+test('an erase that launch cannot finish is not passed off as an untouched library', async () => {
+  const { app, services } = await launchTestApp();
+  jest.spyOn(services.files, 'clear').mockRejectedValue(new Error('EIO'));
+  await expect(eraseAll(app)).rejects.toThrow();
+
+  render(<App services={services} />);
+
+  expect(await screen.findByText("The erase didn't finish")).toBeOnTheScreen();
+  expect(screen.queryByText(/Nothing has been deleted/)).toBeNull();
 });

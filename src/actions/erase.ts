@@ -1,5 +1,5 @@
 import { FOLDERS } from '../device/files';
-import { throwStorageFailure } from '../domain/failure';
+import { Failure, throwStorageFailure } from '../domain/failure';
 import type { Runtime } from './runtime';
 import { SETTINGS_KEY } from './settings';
 
@@ -24,7 +24,9 @@ async function removeEverything({ services, db }: Runtime): Promise<void> {
 export async function finishInterruptedErase(app: Runtime): Promise<void> {
   const { keyValues } = app.services;
   if (await keyValues.getItem(ERASING_KEY).catch(throwStorageFailure))
-    await removeEverything(app);
+    await removeEverything(app).catch(error => {
+      throw new Failure('eraseUnfinished', error);
+    });
 }
 
 async function startAfresh(app: Runtime): Promise<void> {

@@ -13,6 +13,7 @@ export type FailureReason =
   | 'storageFull'
   | 'storageFailed'
   | 'storageNewer'
+  | 'eraseUnfinished'
   | 'unexpected';
 
 /** An error that the app can explain to the learner. */

@@ -13,14 +13,21 @@ interface Props {
 
 export function Breakdown({ launchFailure, onRetry }: Props) {
   const { t } = useTranslation();
-  const cause = launchFailure ? [t(`common.failure.${launchFailure}`)] : [];
+  const wasErasing = launchFailure === 'eraseUnfinished';
+  const launchTitle = wasErasing
+    ? 'settings.erase.failed.title'
+    : 'common.launchFailed';
+  const sentences = [
+    launchFailure && t(`common.failure.${launchFailure}`),
+    !wasErasing && t('common.nothingDeleted'),
+  ];
   return (
     <ScreenFrame>
       <StatePanel
         icon={TriangleAlert}
         tone="red"
-        title={t(launchFailure ? 'common.launchFailed' : 'common.crashed')}
-        message={[...cause, t('common.nothingDeleted')].join('\n')}
+        title={t(launchFailure ? launchTitle : 'common.crashed')}
+        message={sentences.filter(Boolean).join('\n')}
       >
         <Button label={t('common.retry')} onPress={onRetry} />
       </StatePanel>
