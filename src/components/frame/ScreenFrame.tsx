@@ -1,11 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/themedStyles';
 import { SPACE } from '../../theme/tokens';
 import { BAR_TEXT_GROWTH } from '../../theme/typography';
 import { TextGrowthLimit } from '../ui/AppText';
+import { useReportHeaderEdge } from './useHeaderEdge';
 
 interface Props {
   /** Stays at the top: a `TitleBar`, and any tabs under it. */
@@ -18,6 +24,10 @@ interface Props {
   underStatusBar?: boolean;
   surface?: 'page' | 'paper';
   children: ReactNode;
+}
+
+function Header(props: ViewProps) {
+  return <View {...props} onLayout={useReportHeaderEdge()} />;
 }
 
 /** The one place that deals with system bars and the keyboard. */
@@ -47,9 +57,9 @@ export function ScreenFrame({
       style={[styles.fill, styles[surface]]}
     >
       {header ? (
-        <View style={[styles.header, sides, { paddingTop: insets.top }]}>
+        <Header style={[styles.header, sides, { paddingTop: insets.top }]}>
           <TextGrowthLimit value={BAR_TEXT_GROWTH}>{header}</TextGrowthLimit>
-        </View>
+        </Header>
       ) : null}
       <View style={[styles.fill, sides, bodyInsets]}>
         {scroll ? (
