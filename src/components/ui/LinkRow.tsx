@@ -1,6 +1,7 @@
 import type { Language } from '@temavia/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -8,10 +9,15 @@ import { Glyph } from './Glyph';
 import { Touch } from './Touch';
 
 interface Props {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   label: string;
+  labelLang?: Language;
   value?: string;
   valueLang?: Language;
+  /** Goes under the label. */
+  hint?: string;
+  /** It leads out of the app. */
+  external?: boolean;
   destructive?: boolean;
   disabled?: boolean;
   onPress: () => unknown;
@@ -21,17 +27,21 @@ interface Props {
 export function LinkRow({
   icon,
   label,
+  labelLang,
   value,
   valueLang,
+  hint,
+  external,
   destructive,
   ...touch
 }: Props) {
   return (
-    <Touch {...touch} style={styles.row}>
-      <Glyph icon={icon} color={destructive ? 'red' : 'muted'} />
+    <Touch {...touch} role={external ? 'link' : 'button'} style={styles.row}>
+      {icon && <Glyph icon={icon} color={destructive ? 'red' : 'muted'} />}
       <View style={styles.words}>
         <AppText
           weight="semibold"
+          lang={labelLang}
           color={destructive ? 'red' : 'text'}
           style={styles.text}
         >
@@ -42,8 +52,17 @@ export function LinkRow({
             {value}
           </AppText>
         )}
+        {hint !== undefined && (
+          <AppText variant="caption" style={styles.hint}>
+            {hint}
+          </AppText>
+        )}
       </View>
-      <Glyph icon={ChevronRight} size={18} color="muted" />
+      <Glyph
+        icon={external ? ExternalLink : ChevronRight}
+        size={18}
+        color="muted"
+      />
     </Touch>
   );
 }
@@ -66,4 +85,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.m,
   },
   text: { maxWidth: '100%' },
+  hint: { width: '100%', marginBottom: 2 },
 });

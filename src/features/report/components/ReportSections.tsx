@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Block, Rule } from '../../../components/ui/Block';
 import { Button } from '../../../components/ui/Button';
-import { Glyph } from '../../../components/ui/Glyph';
+import { IconHeading } from '../../../components/ui/IconHeading';
 import { Tag } from '../../../components/ui/Tag';
 import type { Report } from '../../../domain/entities';
 import { citedItems } from '../../../domain/report';
@@ -30,12 +30,7 @@ function Section({
 }) {
   return (
     <Block role="region" aria-label={title}>
-      <View style={styles.heading}>
-        <Glyph icon={icon} size={18} color="blue" />
-        <AppText role="heading" variant="strong" style={styles.title}>
-          {title}
-        </AppText>
-      </View>
+      <IconHeading icon={icon} title={title} />
       {children}
     </Block>
   );
@@ -103,8 +98,6 @@ export function ReportSections({ study, report, onCarryOn }: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  title: { flex: 1 },
   highlight: {
     flexDirection: 'row',
     flexWrap: 'wrap',

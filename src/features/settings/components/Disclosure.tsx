@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
-import { IconTile } from '../../../components/ui/IconTile';
-import { SPACE, type Tone } from '../../../theme/tokens';
+import { IconHeading } from '../../../components/ui/IconHeading';
+import { TONES, type Tone } from '../../../theme/tokens';
 import { TextRow } from './Section';
 
 interface Props {
@@ -18,12 +18,7 @@ interface Props {
 export function Disclosure({ icon, tone, title, text, children }: Props) {
   return (
     <TextRow>
-      <View style={styles.heading}>
-        <IconTile icon={icon} tone={tone} />
-        <AppText role="heading" variant="strong" style={styles.title}>
-          {title}
-        </AppText>
-      </View>
+      <IconHeading icon={icon} color={TONES[tone].ink} title={title} />
       <AppText variant="small">{text}</AppText>
       {children ? <View style={styles.tags}>{children}</View> : null}
     </TextRow>
@@ -31,8 +26,6 @@ export function Disclosure({ icon, tone, title, text, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  title: { flex: 1 },
   tags: {
     flexDirection: 'row',
     flexWrap: 'wrap',

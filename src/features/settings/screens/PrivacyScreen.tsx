@@ -58,7 +58,7 @@ export function PrivacyScreen() {
           <Disclosure
             key={id}
             icon={icon}
-            tone="neutral"
+            tone="blue"
             title={t(`settings.privacy.actions.${id}.name`)}
             text={t(`settings.privacy.actions.${id}.sends`, {
               items: LIMITS.reportItems,
