@@ -55,7 +55,12 @@ tour('library with long names', async ({ page, open, shoot }) => {
       },
       3,
     );
-    return samples.storeSamples(app, plan);
+    const oneLongWord = samples.samplePlan({
+      city: 'Johannesburg',
+      lat: -26.2,
+      lon: 28.04,
+    });
+    return samples.storeSamples(app, plan, oneLongWord);
   });
   await page.getByText('Santa Cruz').waitFor();
   await shoot('library-long-names');

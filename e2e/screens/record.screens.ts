@@ -74,6 +74,17 @@ tour('record', async ({ page, context, open, shoot, t, lang }) => {
   await goTo(page, 'Record', { journeyId: berlin.journey.id });
   await page.getByText(t('record.empty.all.title')).waitFor();
   await shoot('record-empty');
+  await button(t('common.back')).click();
+
+  await page.evaluate(() => temavia.samples.seedSampleLibrary(temavia.app));
+  await goTo(page, 'Record', { journeyId: null });
+  const firstMenu = button(t('record.actionsFor', { name: '' }));
+  await firstMenu.waitFor();
+  await shoot('record-unfiled');
+  await firstMenu.click();
+  await button(t('record.move')).click();
+  await page.getByRole('dialog').getByRole('radio').first().waitFor();
+  await shoot('record-move');
 });
 
 tour('search', async ({ page, open, shoot, t, lang }) => {

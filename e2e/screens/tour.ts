@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, openApp, test as base } from '../support/test';
 import { translator } from '../support/translator';
+import { brokenWords } from './brokenWords';
 
 const OUTPUT = fileURLToPath(new URL('../../.output/screens', import.meta.url));
 
@@ -26,6 +27,9 @@ export const tour = base.extend<any>({
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(300);
       await page.screenshot({ path: `${OUTPUT}/${project.name}/${name}.png` });
+      const broken = await page.evaluate(brokenWords);
+      if (broken.length > 0)
+        console.log(`${project.name}/${name} breaks: ${broken.join(', ')}`);
       // Roles and contrast are the same in every language.
       if (lang !== 'en' || textScale !== 1) return;
       const { violations } = await new AxeBuilder({ page })
