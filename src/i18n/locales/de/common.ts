@@ -14,8 +14,8 @@ export const common = {
   day: 'Tag {{number}}',
   dayCount_one: '{{count}} Tag',
   dayCount_other: '{{count}} Tage',
-  itemCount_one: '{{count, number}} Eintrag',
-  itemCount_other: '{{count, number}} Einträge',
+  itemCount_one: '{{count, number}} Eintrag',
+  itemCount_other: '{{count, number}} Einträge',
   stopProgress_one: '{{visited}}/{{count}} Station',
   stopProgress_other: '{{visited}}/{{count}} Stationen',
   characters: {

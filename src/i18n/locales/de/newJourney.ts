@@ -14,7 +14,7 @@ export const newJourney = {
   },
   topic: {
     label: 'Thema',
-    placeholder: 'Was dich interessiert',
+    placeholder: 'Freie Wahl',
     missing: 'Gib ein Thema ein oder wähle eine Idee.',
   },
   ideas: {

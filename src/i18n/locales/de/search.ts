@@ -18,7 +18,7 @@ export const search = {
     message:
       'Kürze sie auf {{limit, number}} Zeichen. Ein paar Wörter genügen.',
   },
-  widen: 'Ganze Bibliothek durchsuchen',
+  widen: 'Überall suchen',
   group: {
     journey: 'Reisen',
     reflection: 'Notizen und Reflexionen',

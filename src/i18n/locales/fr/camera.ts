@@ -30,9 +30,9 @@ export const camera = {
   openPhoto: 'Afficher la photo en plein écran',
   magnify: 'Agrandir ou réduire',
   savedTo: 'Classée dans « {{name}} »',
-  keep: 'Garder la photo, demander plus tard',
+  keep: 'Garder pour plus tard',
   kept: 'Cette photo attend dans votre carnet. Elle n’est envoyée qu’à votre demande.',
-  followUp: 'Poser une autre question',
+  followUp: 'Une autre question ?',
   send: 'Envoyer la question',
   discard: 'Abandonner',
   discardPhoto: {

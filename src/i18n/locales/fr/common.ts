@@ -15,9 +15,9 @@ export const common = {
   dayCount_one: '{{count}} jour',
   dayCount_many: '{{count}} jours',
   dayCount_other: '{{count}} jours',
-  itemCount_one: '{{count, number}} élément',
-  itemCount_many: '{{count, number}} éléments',
-  itemCount_other: '{{count, number}} éléments',
+  itemCount_one: '{{count, number}} élément',
+  itemCount_many: '{{count, number}} éléments',
+  itemCount_other: '{{count, number}} éléments',
   stopProgress_one: '{{visited}}/{{count}} étape',
   stopProgress_many: '{{visited}}/{{count}} étapes',
   stopProgress_other: '{{visited}}/{{count}} étapes',
@@ -41,7 +41,7 @@ export const common = {
   },
   uiLang: 'Langue de l’interface',
   nativeLang: 'Langue des réponses',
-  learnerProfile: 'Profil d’apprentissage',
+  learnerProfile: 'Profil d’apprenant',
   profile: {
     student: {
       name: 'Étudiant',

@@ -14,7 +14,7 @@ export const newJourney = {
   },
   topic: {
     label: 'Sujet',
-    placeholder: 'N’importe quel sujet',
+    placeholder: 'Sujet libre',
     missing: 'Saisissez un sujet ou choisissez une idée.',
   },
   ideas: {

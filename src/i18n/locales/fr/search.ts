@@ -18,7 +18,7 @@ export const search = {
     message:
       'Limitez-la à {{limit, number}} caractères. Quelques mots suffisent.',
   },
-  widen: 'Chercher dans toute la bibliothèque',
+  widen: 'Chercher partout',
   group: {
     journey: 'Voyages',
     reflection: 'Notes et réflexions',

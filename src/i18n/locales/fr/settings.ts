@@ -100,7 +100,7 @@ export const settings = {
       'Temavia n’envoie rien tant que vous ne lancez pas une action ou ne saisissez pas une ville. Voici la liste complète.',
     actionsHeading: 'Vos actions',
     partiesHeading: 'Les destinataires',
-    sentTo: 'Destinataires',
+    sentTo: 'Envoyé à',
     actions: {
       city: {
         name: 'Saisir une ville',

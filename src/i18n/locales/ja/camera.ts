@@ -32,7 +32,7 @@ export const camera = {
   savedTo: '「{{name}}」に保存済み',
   keep: '写真を残してあとで質問',
   kept: 'この写真は記録に残っています。質問するまで送信されません。',
-  followUp: 'この写真についてさらに質問',
+  followUp: 'さらに質問する',
   send: '質問を送信',
   discard: '破棄',
   discardPhoto: {

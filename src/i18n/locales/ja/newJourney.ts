@@ -14,7 +14,7 @@ export const newJourney = {
   },
   topic: {
     label: 'テーマ',
-    placeholder: 'どんなテーマでも',
+    placeholder: '自由に入力',
     missing: 'テーマを入力するか、例から選んでください。',
   },
   ideas: {

@@ -6,7 +6,7 @@ export const camera = {
   torch: '손전등',
   zoomFactor: '{{zoom, number}}×',
   zoom: '줌 {{zoom, number}}×',
-  offline: '오프라인: 사진 보관 후 나중에 질문',
+  offline: '오프라인: 나중에 질문 가능',
   leaveStop: '방문지 지정 해제: {{place}}',
   script: {
     title: '인식할 문자',
@@ -32,7 +32,7 @@ export const camera = {
   savedTo: '‘{{name}}’에 저장됨',
   keep: '사진 보관하고 나중에 질문',
   kept: '이 사진은 기록에 보관되어 있으며, 질문할 때만 전송됩니다.',
-  followUp: '이 사진에 대해 더 질문하기',
+  followUp: '더 질문하기',
   send: '질문 보내기',
   discard: '버리기',
   discardPhoto: {

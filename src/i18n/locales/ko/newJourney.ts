@@ -14,7 +14,7 @@ export const newJourney = {
   },
   topic: {
     label: '주제',
-    placeholder: '어떤 주제든 좋아요',
+    placeholder: '자유 주제',
     missing: '주제를 입력하거나 예시에서 골라 주세요.',
   },
   ideas: {

@@ -14,13 +14,13 @@ export const newJourney = {
   },
   topic: {
     label: '主题',
-    placeholder: '任何主题都可以',
+    placeholder: '主题不限',
     missing: '请输入主题，或从示例中选择。',
   },
   ideas: {
     urbanPlanning: '城市规划',
     craft: '手工艺',
-    water: '水与城市',
+    water: '水利',
     food: '饮食史',
     migration: '移民',
     science: '科学史',

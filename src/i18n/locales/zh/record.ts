@@ -25,7 +25,7 @@ export const record = {
     },
     translations: {
       title: '还没有翻译',
-      message: '你在“翻译”中说出或输入的内容会保存为对话。',
+      message: '在“翻译”中说出或输入的内容会存为对话。',
     },
     photos: {
       title: '还没有照片',

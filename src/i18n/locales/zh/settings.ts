@@ -77,7 +77,7 @@ export const settings = {
     },
   },
   promises: {
-    noAccounts: '无账号、无追踪、无广告，不出售也不共享数据。',
+    noAccounts: '无账号、追踪和广告，不出售或共享数据。',
     onDevice: '你的所有数据都保存在这部手机上。',
     onlyWhenAsked: 'AI 只在你主动使用时运行。',
   },
