@@ -68,7 +68,9 @@ export function languageProps(lang: Language) {
   return {
     lang: LANGUAGE_TAGS[lang],
     accessibilityLanguage: LANGUAGE_TAGS[lang],
-  };
+    // Left alone, iOS breaks Korean in the middle of a word.
+    lineBreakStrategyIOS: lang === 'ko' ? 'hangul-word' : 'none',
+  } as const;
 }
 
 /** The web renderer drops `maxFontSizeMultiplier`, so it is repeated as a data attribute. */

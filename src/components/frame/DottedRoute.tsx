@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Polyline, Rect } from 'react-native-svg';
 import { usePalette } from '../../theme/themedStyles';
 
@@ -15,8 +15,13 @@ const STREETS = 'M48 1V119M96 1V119M152 1V119M1 38H199M1 82H199';
 export function DottedRoute() {
   const colors = usePalette();
   return (
-    <View aria-hidden>
-      <Svg width={200} height={120}>
+    <View aria-hidden style={styles.frame}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 200 120"
+        style={StyleSheet.absoluteFill}
+      >
         <Rect
           x={0.5}
           y={0.5}
@@ -50,3 +55,8 @@ export function DottedRoute() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Where height is short, the drawing gives way to the words.
+  frame: { flexGrow: 1, width: 200, height: 60, maxHeight: 120 },
+});

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 20,
     paddingHorizontal: SPACE.l,
-    paddingVertical: SPACE.xl,
+    paddingVertical: SPACE.s,
   },
   words: { gap: 6, width: '100%', maxWidth: 320 },
   centred: { textAlign: 'center' },

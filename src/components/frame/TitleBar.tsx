@@ -37,12 +37,14 @@ export function BackButton({ onPress }: { onPress?: () => unknown }) {
 
 export function TitleBar({ title, subtitle, isTab, onBack, children }: Props) {
   return (
-    <View style={[styles.bar, isTab && styles.wrapping]}>
+    <View style={styles.bar}>
       {!isTab && <BackButton onPress={onBack} />}
       <View style={isTab ? styles.tabTitle : styles.titles}>
         <AppText
           role="heading"
           variant={isTab ? 'display' : 'title'}
+          // It is large already, and shares its line with the actions.
+          maxFontSizeMultiplier={isTab ? 1 : 1.3}
           numberOfLines={2}
         >
           {title}
@@ -69,7 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.l,
     paddingVertical: 6,
   },
-  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   back: {
     width: SIZE.touch,
     height: SIZE.touch,
@@ -79,11 +80,11 @@ const styles = StyleSheet.create({
     marginRight: -SPACE.s,
   },
   titles: { flex: 1 },
-  tabTitle: { flexGrow: 1, maxWidth: '100%' },
+  tabTitle: { flexGrow: 1 },
   actions: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.s,
-    maxWidth: '100%',
   },
 });

@@ -17,7 +17,8 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/themedStyles';
 import { FLOATING, MOTION, RADIUS, SPACE } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
+import { BAR_TEXT_GROWTH } from '../../theme/typography';
+import { AppText, TextGrowthLimit } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import { MODAL_SETTLE_MS, usePopupTurn } from './usePopupTurn';
 
@@ -107,7 +108,7 @@ function PopupWindow({
               <AppText
                 role="heading"
                 variant="title"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={BAR_TEXT_GROWTH}
                 style={styles.title}
               >
                 {title}
@@ -124,14 +125,23 @@ function PopupWindow({
             {scroll ? (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.padded}
+                contentContainerStyle={[
+                  styles.padded,
+                  !!footer && styles.aboveFooter,
+                ]}
               >
                 {children}
               </ScrollView>
             ) : (
               children
             )}
-            {footer ? <View style={styles.padded}>{footer}</View> : null}
+            {footer ? (
+              <View style={[styles.padded, styles.footer]}>
+                <TextGrowthLimit value={BAR_TEXT_GROWTH}>
+                  {footer}
+                </TextGrowthLimit>
+              </View>
+            ) : null}
           </View>
         </KeyboardAvoidingView>
       </Animated.View>
@@ -163,11 +173,12 @@ const useStyles = themedStyles(colors => ({
   leaving: { pointerEvents: 'none' },
   heading: {
     flexDirection: 'row',
-    alignItems: 'center',
     minHeight: 60,
     padding: SPACE.s,
     paddingLeft: SPACE.l,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingTop: 10, paddingBottom: 2, paddingRight: SPACE.s },
   padded: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
+  aboveFooter: { paddingBottom: SPACE.s },
+  footer: { paddingTop: SPACE.s },
 }));

@@ -23,6 +23,8 @@ const useStyles = themedStyles(colors => ({
   line: {
     height: 12,
     borderRadius: RADIUS.round,
-    backgroundColor: colors.border,
+    // See-through, so that it shows on a tint as well as on a block.
+    opacity: 0.16,
+    backgroundColor: colors.muted,
   },
 }));

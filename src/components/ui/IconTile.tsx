@@ -10,14 +10,20 @@ interface Props {
   large?: boolean;
 }
 
+const FAINT_ALPHA = '26';
+
 export function IconTile({ icon, tone = 'blue', large }: Props) {
   const { ink, tint } = TONES[tone];
+  const colors = usePalette();
   return (
     <View
       style={[
         styles.tile,
         large && styles.large,
-        { backgroundColor: usePalette()[tint] },
+        {
+          backgroundColor: colors[tint],
+          borderColor: colors[ink] + FAINT_ALPHA,
+        },
       ]}
     >
       <Glyph icon={icon} color={ink} size={large ? 30 : 20} />
@@ -33,5 +39,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.tile,
   },
-  large: { width: 68, height: 68, borderRadius: RADIUS.card },
+  // It stands on the page, which a tint alone hardly differs from.
+  large: { width: 68, height: 68, borderWidth: 1, borderRadius: RADIUS.card },
 });

@@ -86,14 +86,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: SPACE.s,
     paddingHorizontal: SPACE.m,
     paddingVertical: 10,
     borderRadius: RADIUS.tile,
   },
+  // It takes all the spare width, so the action stretches only on a line of its own.
   statement: {
-    flexGrow: 1,
+    flexGrow: 1000,
     flexBasis: 170,
     flexDirection: 'row',
     alignItems: 'center',
@@ -101,6 +101,8 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   action: {
+    flexGrow: 1,
+    alignItems: 'center',
     maxWidth: '100%',
     minHeight: SIZE.touch,
     justifyContent: 'center',

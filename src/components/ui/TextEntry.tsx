@@ -1,14 +1,22 @@
 import type { Language } from '@temavia/contract';
-import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type Ref,
+} from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useSetting } from '../../hooks/useRuntime';
 import { themedStyles, usePalette } from '../../theme/themedStyles';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
 import {
+  growthLimitProps,
   languageProps,
   typeStyle,
   type TextVariant,
 } from '../../theme/typography';
+import { TextGrowthLimit } from './AppText';
 
 // A native length limit breaks Chinese, Japanese and Korean composition.
 interface Props extends Omit<TextInputProps, 'maxLength'> {
@@ -36,6 +44,7 @@ export function TextEntry({
   const colors = usePalette();
   const styles = useStyles();
   const uiLang = useSetting('uiLang');
+  const inheritedLimit = useContext(TextGrowthLimit);
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
 
@@ -55,6 +64,7 @@ export function TextEntry({
       textAlignVertical={props.multiline ? 'top' : 'center'}
       {...languageProps(lang ?? uiLang)}
       {...props}
+      {...growthLimitProps(props.maxFontSizeMultiplier ?? inheritedLimit)}
       style={[
         typeStyle(variant, lang ?? uiLang),
         styles.entry,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CharacterCount } from '../../../components/ui/CharacterCount';
 import { TextEntry } from '../../../components/ui/TextEntry';
 import { SPACE } from '../../../theme/tokens';
-import { BAR_TEXT_GROWTH, growthLimitProps } from '../../../theme/typography';
+import { BAR_TEXT_GROWTH } from '../../../theme/typography';
 import { isTooLong } from '../questionLength';
 
 /** One line for a question. The count shows only past the limit. */
@@ -13,7 +13,7 @@ export function QuestionField(
 ) {
   return (
     <View style={styles.field}>
-      <TextEntry bare {...growthLimitProps(BAR_TEXT_GROWTH)} {...props} />
+      <TextEntry bare maxFontSizeMultiplier={BAR_TEXT_GROWTH} {...props} />
       {isTooLong(props.value) && (
         <CharacterCount
           text={props.value}

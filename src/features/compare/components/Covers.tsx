@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CoverCity } from '../../../components/journey/CoverCity';
 import { CoverGround } from '../../../components/journey/CoverGround';
 import { CoverLine } from '../../../components/journey/CoverLine';
 import { AppText } from '../../../components/ui/AppText';
@@ -33,9 +34,7 @@ function Cover({ side, stacked }: { side: Side; stacked: boolean }) {
             height={62}
           />
         </View>
-        <AppText variant="title" color="onCover" lang={journey.nativeLang}>
-          {journey.city}
-        </AppText>
+        <CoverCity journey={journey} cover="half" />
         <AppText variant="caption" color="onCover">
           {formatDate(journey.startDate, 'monthLong', uiLang)}
         </AppText>
@@ -67,5 +66,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.m,
     borderRadius: RADIUS.card,
   },
-  line: { alignItems: 'flex-end', marginBottom: SPACE.xs },
+  line: { flexGrow: 1, alignItems: 'flex-end', marginBottom: SPACE.xs },
 });

@@ -24,10 +24,27 @@ export function Section({
   );
 }
 
-function NameTag({ side: { name, journey } }: { side: Side }) {
+/** Says whose cell it is. A phone's screen reader passes over the name of a group. */
+function SideMark({
+  side: { name, journey },
+  stacked,
+}: {
+  side: Side;
+  stacked: boolean;
+}) {
+  const styles = useStyles();
   const backgroundColor = coverColor(citySeed(journey));
+  if (!stacked)
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={name}
+        style={[styles.dash, { backgroundColor }]}
+      />
+    );
   return (
-    <View style={[useStyles().nameTag, { backgroundColor }]}>
+    <View style={[styles.nameTag, { backgroundColor }]}>
       <AppText variant="label" color="onCover" lang={journey.nativeLang}>
         {name}
       </AppText>
@@ -48,7 +65,7 @@ export function SideBySide({ pair: { sides, stacked }, children }: Props) {
       aria-label={side.name}
       style={[styles.cell, !stacked && styles.column]}
     >
-      {stacked && <NameTag side={side} />}
+      <SideMark side={side} stacked={stacked} />
       {children(side)}
     </View>
   );
@@ -67,6 +84,7 @@ const useStyles = themedStyles(colors => ({
   cell: { gap: SPACE.s },
   column: { flex: 1 },
   divider: { flexBasis: 1, backgroundColor: colors.border },
+  dash: { width: SPACE.xl, height: 4, borderRadius: RADIUS.round },
   nameTag: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CoverCity } from '../../../components/journey/CoverCity';
 import { CoverGround } from '../../../components/journey/CoverGround';
 import { CoverLine } from '../../../components/journey/CoverLine';
 import { AppText } from '../../../components/ui/AppText';
@@ -20,14 +21,16 @@ export const CardCover = memo(function CardCover({
   cramped,
 }: Props) {
   const seed = citySeed(journey);
-  const onCover = { color: 'onCover', lang: journey.nativeLang } as const;
   return (
     <CoverGround seed={seed} style={[styles.cover, !cramped && styles.inRow]}>
       <View style={[styles.words, !cramped && styles.besideLine]}>
-        <AppText {...onCover} variant="display" maxFontSizeMultiplier={1.5}>
-          {journey.city}
-        </AppText>
-        <AppText {...onCover} variant="small" weight="semibold">
+        <CoverCity journey={journey} cover="card" />
+        <AppText
+          variant="small"
+          weight="semibold"
+          color="onCover"
+          lang={journey.nativeLang}
+        >
           {journey.topic}
         </AppText>
       </View>

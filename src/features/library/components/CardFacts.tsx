@@ -16,6 +16,7 @@ interface Props {
   entry: LibraryEntry;
   timing: Timing;
   status: JourneyStatus;
+  cramped: boolean;
 }
 
 const STATUS_TONES: Record<JourneyStatus, Tone> = {
@@ -40,6 +41,7 @@ export function CardFacts({
   entry: { journey, stops },
   timing,
   status,
+  cramped,
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -57,7 +59,10 @@ export function CardFacts({
         />
       )}
       <View style={styles.schedule}>
-        <AppText variant="caption" style={styles.wrapping}>
+        <AppText
+          variant="caption"
+          style={cramped ? styles.datesAbove : styles.datesBeside}
+        >
           {joinFacts(
             formatTripDates(journey, uiLang),
             describeTiming(timing, journey.days, t),
@@ -93,10 +98,11 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACE.s,
     rowGap: SPACE.xs,
   },
+  datesAbove: { width: '100%' },
+  datesBeside: { flexGrow: 1, flexBasis: 140 },
   wrapping: { maxWidth: '100%' },
   progress: {
     flexDirection: 'row',

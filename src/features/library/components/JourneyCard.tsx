@@ -68,6 +68,7 @@ export const JourneyCard = memo(function JourneyCard({
               entry={entry}
               timing={timing}
               status={currentStatus(journey, today)}
+              cramped={cramped}
             />
           </Block>
           {selecting && <SelectionMark selected={selected} />}

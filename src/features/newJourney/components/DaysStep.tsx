@@ -44,6 +44,7 @@ export function DaysStep({
             <AppText
               lang="en"
               weight="semibold"
+              maxFontSizeMultiplier={1.6}
               color={count === days ? 'onAccent' : 'text'}
             >
               {count}

@@ -28,7 +28,7 @@ export function ReportScreen({
   useEffect(
     () =>
       app.jobs.statuses.subscribe(({ [jobKey]: now }, { [jobKey]: before }) => {
-        if (before?.running && !now?.running && !now?.failure) {
+        if (before?.running && now?.succeeded) {
           AccessibilityInfo.announceForAccessibility(t('report.ready'));
         }
       }),

@@ -8,6 +8,7 @@ import type { JobStatus } from '../../../actions/jobs';
 import { ScreenFrame } from '../../../components/frame/ScreenFrame';
 import { StatePanel } from '../../../components/frame/StatePanel';
 import { TitleBar } from '../../../components/frame/TitleBar';
+import { AppText } from '../../../components/ui/AppText';
 import { IconButton } from '../../../components/ui/Button';
 import { FailureNotice, Notice } from '../../../components/ui/Notice';
 import { hasRecordGrown } from '../../../domain/report';
@@ -47,10 +48,12 @@ export function ReportView({
     <>
       <TitleBar
         title={t('report.title')}
-        subtitle={joinFacts(
-          journey.city,
-          report && basis(report.recordSize, t),
-        )}
+        subtitle={
+          // Never cut short: it may say that older items were left out.
+          <AppText variant="caption">
+            {joinFacts(journey.city, report && basis(report.recordSize, t))}
+          </AppText>
+        }
       >
         {report && (
           <IconButton
