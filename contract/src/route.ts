@@ -32,7 +32,6 @@ export const dayPlanSchema = z.object({
   reflectionPrompts: passagesSchema,
   places: z.array(plannedPlaceSchema).min(1).max(LIMITS.maxStopsPerDay),
 });
-export type DayPlan = z.infer<typeof dayPlanSchema>;
 
 export const heldDaySchema = dayPlanSchema.extend({
   stopOrders: z.array(stopOrderSchema).max(LIMITS.maxStopsPerDay),

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Settings } from '../../src/domain/settings';
 
-export const appIsReady = (page: Page) =>
+const appIsReady = (page: Page) =>
   page.waitForFunction(() => globalThis.temavia?.navigation.isReady());
 
 /** Opens the app past Onboarding. Settings that the app later stores win over these. */
