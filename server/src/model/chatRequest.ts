@@ -1,15 +1,9 @@
-import type OpenAI from 'openai';
-import { zodResponseFormat } from 'openai/helpers/zod';
+import { z } from 'zod';
 import type { ModelCall } from './model';
 import type { ModelConfig } from './modelConfig';
-import { PHOTO_URL_PREFIX } from './photoBody';
+import { PHOTO_URL_PREFIX, photoBody } from './photoBody';
 
-type ChatRequest = OpenAI.ChatCompletionCreateParamsStreaming;
-
-function userContent({
-  input,
-  jpeg,
-}: ModelCall): OpenAI.ChatCompletionUserMessageParam['content'] {
+function userContent({ input, jpeg }: ModelCall) {
   const text = JSON.stringify(input);
   if (!jpeg) return text;
   return [
@@ -18,14 +12,21 @@ function userContent({
   ];
 }
 
-export function chatRequest(call: ModelCall, config: ModelConfig): ChatRequest {
-  const request: ChatRequest & Record<string, unknown> = {
+function chatFields(call: ModelCall, config: ModelConfig) {
+  const fields: Record<string, unknown> = {
     model: call.jpeg ? config.visionName : config.name,
     messages: [
       { role: 'system', content: call.instructions },
       { role: 'user', content: userContent(call) },
     ],
-    response_format: zodResponseFormat(call.replySchema, call.task),
+    response_format: {
+      type: 'json_schema',
+      json_schema: {
+        name: call.task,
+        strict: true,
+        schema: z.toJSONSchema(call.replySchema, { target: 'draft-7' }),
+      },
+    },
     max_completion_tokens: call.maxOutputTokens + config.reasoningTokens,
     // Left out, it can mean that the provider keeps the exchange.
     store: false,
@@ -33,7 +34,21 @@ export function chatRequest(call: ModelCall, config: ModelConfig): ChatRequest {
     stream_options: { include_usage: true },
   };
   for (const [key, value] of Object.entries(config.extraBody)) {
-    request[key] = value ?? undefined;
+    fields[key] = value ?? undefined;
   }
-  return request;
+  return fields;
+}
+
+export function chatRequest(call: ModelCall, config: ModelConfig) {
+  const json = Buffer.from(JSON.stringify(chatFields(call, config)));
+  const { body, bytes } = call.jpeg
+    ? photoBody(json, call.jpeg)
+    : { body: json, bytes: json.length };
+  return {
+    body,
+    headers: {
+      'Content-Type': 'application/json',
+      'Content-Length': String(bytes),
+    },
+  };
 }

@@ -1,7 +1,9 @@
+import { pipeline, Transform, type Readable } from 'node:stream';
+import { StringDecoder } from 'node:string_decoder';
 import { createParser } from 'eventsource-parser';
-import { APIError } from 'openai';
 import { z } from 'zod';
 import { isRefusal, ModelError, type ModelCall } from './model';
+import { failureIn } from './provider';
 
 /** Compatible servers leave out much that OpenAI's own types promise. */
 interface Frame {
@@ -28,50 +30,71 @@ const usageSchema = z
     outputTokens: usage.completion_tokens,
   }));
 
-function readFrame(data: string, onUsage: ModelCall['onUsage']) {
-  const { choices, usage, error }: Frame = JSON.parse(data);
-  if (error) throw new APIError(undefined, error, undefined, undefined);
+interface Listeners extends Pick<ModelCall, 'onUsage'> {
+  /** The model wrote or reasoned something other than blanks. */
+  onLife(): void;
+}
 
-  const { delta, finish_reason } = choices?.[0] ?? {};
+const PIECE_CHARACTERS = 80;
+
+function textIn(data: string, { onUsage, onLife }: Listeners): string {
+  const frame: Frame = JSON.parse(data);
+  if (frame.error) throw failureIn(frame);
+
+  const { delta, finish_reason } = frame.choices?.[0] ?? {};
   if (delta?.refusal || finish_reason?.startsWith('content_filter')) {
     throw new ModelError('refused');
   }
-  const counted = usage && usageSchema.safeParse(usage).data;
+  const counted = frame.usage && usageSchema.safeParse(frame.usage).data;
   if (counted) onUsage?.(counted);
-  return delta;
+
+  const text = delta?.content ?? '';
+  const reasoning = delta?.reasoning ?? delta?.reasoning_content;
+  if (text.trim() || reasoning?.trim()) onLife();
+  return text;
 }
 
 /**
- * Yields what each read from the network adds to a streamed reply, so a busy
- * process takes many frames at a time. The `openai` library's own reader copies
- * and awaits every frame several times, and falls behind at 100 routes.
+ * Yields a streamed reply's text. Passing each token on by itself costs more
+ * than reading it, so tokens gather until one of them may close an object.
  */
-export async function* readChatStream(
-  { body }: Response,
-  onUsage: ModelCall['onUsage'],
-) {
-  const decoder = new TextDecoder();
-  const frames: string[] = [];
+export async function* readChatStream(body: Readable, listeners: Listeners) {
+  const decoder = new StringDecoder('utf8');
+  let gathered = '';
   const parser = createParser({
     onEvent({ data }) {
-      if (data !== '' && data !== '[DONE]') frames.push(data);
+      if (data !== '' && data !== '[DONE]') gathered += textIn(data, listeners);
     },
   });
 
-  for await (const bytes of body ?? []) {
-    parser.feed(decoder.decode(bytes, { stream: true }));
-    const added = { text: '', reasoning: '' };
-    try {
-      for (const data of frames.splice(0)) {
-        const delta = readFrame(data, onUsage);
-        added.text += delta?.content ?? '';
-        added.reasoning += delta?.reasoning ?? delta?.reasoning_content ?? '';
+  // It only tells when text is due, since a stream that fails drops its buffer.
+  const due = new Transform({
+    readableObjectMode: true,
+    transform(bytes, _encoding, done) {
+      try {
+        parser.feed(decoder.write(bytes));
+      } catch (error) {
+        return done(error as Error);
       }
-    } catch (error) {
-      // Text before a failure is still good, but text before a refusal is not.
-      if (!isRefusal(error)) yield added;
-      throw error;
-    }
-    yield added;
+      if (gathered.length >= PIECE_CHARACTERS || gathered.includes('}')) {
+        this.push(true);
+      }
+      done();
+    },
+  });
+
+  function* take() {
+    const text = gathered;
+    gathered = '';
+    if (text) yield text;
   }
+
+  try {
+    for await (const _ of pipeline(body, due, () => {})) yield* take();
+  } catch (error) {
+    // Text before a failure is still good, but text before a refusal is not.
+    if (!isRefusal(error)) yield* take();
+    throw error;
+  }
+  yield* take();
 }

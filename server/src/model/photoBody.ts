@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 /** Stands in the request where the photo goes. */
 export const PHOTO_URL_PREFIX = 'data:image/jpeg;base64,';
 
@@ -5,11 +7,10 @@ export const PHOTO_URL_PREFIX = 'data:image/jpeg;base64,';
 const SLICE_BYTES = 48 * 1024;
 
 /**
- * Request options that send `request` with the photo encoded slice by slice.
+ * The request's JSON, with the photo encoded into it slice by slice.
  * Built as one JSON string, a photo takes about ten times its size in memory.
  */
-export function photoBody(request: object, jpeg: Uint8Array) {
-  const json = Buffer.from(JSON.stringify(request));
+export function photoBody(json: Buffer, jpeg: Uint8Array) {
   // No learner's text can match this, since its quotation marks are escaped.
   const opening = `"url":"${PHOTO_URL_PREFIX}`;
   const gap = json.indexOf(opening) + opening.length;
@@ -24,12 +25,7 @@ export function photoBody(request: object, jpeg: Uint8Array) {
   }
 
   return {
-    body: pieces(),
-    headers: {
-      'Content-Type': 'application/json',
-      'Content-Length': String(json.length + 4 * Math.ceil(photo.length / 3)),
-    },
-    // Otherwise fetch keeps a copy of all that it has sent, for a redirect.
-    fetchOptions: { redirect: 'error', window: null },
-  } as const;
+    body: Readable.from(pieces(), { objectMode: false }),
+    bytes: json.length + 4 * Math.ceil(photo.length / 3),
+  };
 }
