@@ -16,6 +16,8 @@ import { createPostgresGazetteer } from './places/postgresGazetteer';
 /** A busy process gets one query through each per turn of its event loop. */
 const DATABASE_CONNECTIONS = 20;
 const QUERY_TIMEOUT_MS = 5000;
+/** A new connection costs more than many look-ups. Firewalls wait longer than this. */
+const IDLE_CONNECTION_MS = 3 * 60_000;
 const FORGET_EVERY_MS = 5 * 60_000;
 /** Longer than a load balancer's usual minute, so that it hangs up first. */
 const KEEP_ALIVE_MS = 65_000;
@@ -38,6 +40,7 @@ export async function startServer({
   const pool = createPool(config.databaseUrl, {
     max: DATABASE_CONNECTIONS,
     query_timeout: QUERY_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_MS,
   });
   const gazetteer = createPostgresGazetteer(pool);
   const gateway = createModelGateway(model, {

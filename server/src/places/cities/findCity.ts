@@ -95,10 +95,11 @@ function shortlist(candidates: Candidate[], query: string, lang: Language) {
       : 0;
   const ranked = candidates
     .map(city => ({
-      ...city,
+      city,
       score: city.weight + nameBonus(city) + homeBonus(city),
     }))
     .sort((a, b) => b.score - a.score)
+    .map(({ city }) => city)
     .filter(
       (city, at, all) => all.findIndex(({ id }) => id === city.id) === at,
     );
