@@ -11,7 +11,10 @@ interface ProviderCall {
   closed: AbortSignal;
 }
 
-/** Frames to stream, where a throw resets the connection, or a whole reply. */
+/**
+ * Frames to stream, as they are or from `encodeFrame`, where a throw resets
+ * the connection. Or a whole reply.
+ */
 type Answer =
   | Iterable<object>
   | AsyncIterable<object>
@@ -27,6 +30,9 @@ export const usageFrame = (inputTokens: number, outputTokens: number) => ({
   choices: [],
   usage: { prompt_tokens: inputTokens, completion_tokens: outputTokens },
 });
+
+export const encodeFrame = (frame: object) =>
+  Buffer.from(`data: ${JSON.stringify(frame)}\n\n`);
 
 /** An OpenAI-compatible endpoint on loopback, for the real adapter to call. */
 export async function startMockProvider(
@@ -54,7 +60,7 @@ export async function startMockProvider(
       response.writeHead(200, { 'Content-Type': 'text/event-stream' });
       for await (const frame of answer) {
         if (closed.signal.aborted) return;
-        response.write(`data: ${JSON.stringify(frame)}\n\n`);
+        response.write(Buffer.isBuffer(frame) ? frame : encodeFrame(frame));
       }
       response.end('data: [DONE]\n\n');
     } catch {

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
@@ -9,6 +9,10 @@ const ENTRIES = {
   source: ['--import', 'tsx', inServer('src/main.ts')],
   built: [inServer('dist/main.js')],
 };
+
+export function buildServer() {
+  execFileSync(process.execPath, [inServer('build.js')]);
+}
 
 /** The production entry in a process of its own, with only these settings. */
 export function spawnServer(
