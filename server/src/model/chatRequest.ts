@@ -12,6 +12,15 @@ function userContent({ input, jpeg }: ModelCall) {
   ];
 }
 
+const strictSchema = (schema: z.ZodType) =>
+  z.toJSONSchema(schema, {
+    target: 'draft-7',
+    override({ jsonSchema }) {
+      // Strict mode wants the list even of an object with no keys.
+      if (jsonSchema.type === 'object') jsonSchema.required ??= [];
+    },
+  });
+
 function chatFields(call: ModelCall, config: ModelConfig) {
   const fields: Record<string, unknown> = {
     model: call.jpeg ? config.visionName : config.name,
@@ -24,7 +33,7 @@ function chatFields(call: ModelCall, config: ModelConfig) {
       json_schema: {
         name: call.task,
         strict: true,
-        schema: z.toJSONSchema(call.replySchema, { target: 'draft-7' }),
+        schema: strictSchema(call.replySchema),
       },
     },
     max_completion_tokens: call.maxOutputTokens + config.reasoningTokens,

@@ -84,6 +84,13 @@ describe('the request', () => {
     });
   });
 
+  it('lists the required keys even of an empty object', async () => {
+    const { ask, sent } = await setUp([textFrame('{"days":{}}')]);
+    await ask({ replySchema: z.object({ days: z.object({}) }) });
+    const { schema } = sent().response_format.json_schema;
+    expect(schema.properties.days.required).toEqual([]);
+  });
+
   it('sends no key when there is none', async () => {
     const { ask, calls } = await setUp(GOOD);
     await ask();
