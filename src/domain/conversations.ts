@@ -1,14 +1,14 @@
 import type { Language } from '@temavia/contract';
 import type { Translation } from './entities';
 
-export const CONVERSATION_GAP_MS = 5 * 60_000;
+const CONVERSATION_GAP_MS = 5 * 60_000;
 
 type Turn = Pick<
   Translation,
   'journeyId' | 'sourceLang' | 'targetLang' | 'createdAt'
 >;
 
-export function continuesConversation(previous: Turn, next: Turn): boolean {
+function continuesConversation(previous: Turn, next: Turn): boolean {
   const languages = [previous.sourceLang, previous.targetLang];
   return (
     previous.journeyId === next.journeyId &&

@@ -7,7 +7,7 @@ import { splitPath, type FileStore, type Folder } from '../files';
 const folderPath = (folder: Folder) =>
   `${folder === 'photos' ? fs.DocumentDirectoryPath : fs.CachesDirectoryPath}/${folder}`;
 
-export function absolutePath(path: string): string {
+function absolutePath(path: string): string {
   const { folder, name } = splitPath(path);
   return `${folderPath(folder)}/${name}`;
 }
