@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -20,7 +19,7 @@ import { FLOATING, MOTION, RADIUS, SPACE } from '../../theme/tokens';
 import { BAR_TEXT_GROWTH } from '../../theme/typography';
 import { AppText, TextGrowthLimit } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
-import { MODAL_SETTLE_MS, usePopupTurn } from './usePopupTurn';
+import { MODAL_SETTLE_MS, QueuedModal } from './QueuedModal';
 
 export interface PopupProps {
   visible: boolean;
@@ -51,11 +50,13 @@ export function Popup(props: PopupProps) {
     return () => clearTimeout(timer);
   }, [visible, mounted]);
 
-  return mounted && <QueuedPopup {...props} />;
-}
-
-function QueuedPopup(props: PopupProps) {
-  return usePopupTurn() && <PopupWindow {...props} />;
+  return (
+    mounted && (
+      <QueuedModal label={props.title} onClose={props.onDismiss}>
+        <PopupWindow {...props} />
+      </QueuedModal>
+    )
+  );
 }
 
 function PopupWindow({
@@ -81,71 +82,63 @@ function PopupWindow({
   }, [visible, presence]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onDismiss?.()}
-    >
-      <Animated.View style={[styles.scrim, fade]}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[
-            styles.stage,
-            { marginTop: insets.top, marginBottom: insets.bottom },
-          ]}
-        >
-          <View style={[styles.window, !visible && styles.leaving]}>
-            <View style={styles.heading}>
-              <AppText
-                role="heading"
-                variant="title"
-                maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-                style={styles.title}
-              >
-                {title}
-              </AppText>
-              {onDismiss && (
-                <IconButton
-                  icon={X}
-                  look="bare"
-                  label={t('common.close')}
-                  onPress={onDismiss}
-                />
-              )}
-            </View>
-            {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[
-                  styles.padded,
-                  !!footer && styles.aboveFooter,
-                ]}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              children
+    <Animated.View style={[styles.scrim, fade]}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.stage,
+          { marginTop: insets.top, marginBottom: insets.bottom },
+        ]}
+      >
+        <View style={[styles.window, !visible && styles.leaving]}>
+          <View style={styles.heading}>
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {onDismiss && (
+              <IconButton
+                icon={X}
+                look="bare"
+                label={t('common.close')}
+                onPress={onDismiss}
+              />
             )}
-            {footer ? (
-              <View style={[styles.padded, styles.footer]}>
-                <TextGrowthLimit value={BAR_TEXT_GROWTH}>
-                  {footer}
-                </TextGrowthLimit>
-              </View>
-            ) : null}
           </View>
-        </KeyboardAvoidingView>
-      </Animated.View>
-    </Modal>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.padded,
+                !!footer && styles.aboveFooter,
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer ? (
+            <View style={[styles.padded, styles.footer]}>
+              <TextGrowthLimit value={BAR_TEXT_GROWTH}>
+                {footer}
+              </TextGrowthLimit>
+            </View>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
   );
 }
 

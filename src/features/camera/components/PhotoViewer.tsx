@@ -1,14 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePopupTurn } from '../../../components/popups/usePopupTurn';
+import { QueuedModal } from '../../../components/popups/QueuedModal';
 import { StoredPhoto } from '../../../components/StoredPhoto';
 import { IconButton } from '../../../components/ui/Button';
 import { PALETTES, SPACE } from '../../../theme/tokens';
@@ -22,21 +22,13 @@ interface Props {
 export function PhotoViewer(props: Props) {
   const { t } = useTranslation();
   return (
-    usePopupTurn() && (
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        aria-label={t('camera.photo')}
-        onRequestClose={props.onClose}
-      >
-        <StatusBar barStyle="light-content" />
-        {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-        <GestureHandlerRootView style={styles.dark}>
-          <MagnifiablePhoto {...props} />
-        </GestureHandlerRootView>
-      </Modal>
-    )
+    <QueuedModal label={t('camera.photo')} onClose={props.onClose}>
+      <StatusBar barStyle="light-content" />
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.dark}>
+        <MagnifiablePhoto {...props} />
+      </GestureHandlerRootView>
+    </QueuedModal>
   );
 }
 

@@ -3,15 +3,16 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePopupTurn } from '../../../components/popups/usePopupTurn';
-import { AppText } from '../../../components/ui/AppText';
+import { QueuedModal } from '../../../components/popups/QueuedModal';
+import { AppText, TextGrowthLimit } from '../../../components/ui/AppText';
 import { Arrival } from '../../../components/ui/Arrival';
 import { Button, IconButton } from '../../../components/ui/Button';
 import type { Translation } from '../../../domain/entities';
 import { themedStyles } from '../../../theme/themedStyles';
 import { SPACE } from '../../../theme/tokens';
+import { BAR_TEXT_GROWTH } from '../../../theme/typography';
 import type { ReadAloud } from '../useReadAloud';
 import { NoVoiceNotice } from './NoVoiceNotice';
 
@@ -36,55 +37,49 @@ export function FullScreenPhrase({ turn, readAloud, onClose }: Props) {
     !LONG_WORD.test(turn.targetText);
 
   return (
-    usePopupTurn() && (
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        aria-label={turn.sourceText}
-        onRequestClose={onClose}
+    <QueuedModal label={turn.sourceText} onClose={onClose}>
+      <Arrival
+        style={[styles.sheet, { paddingTop: top, paddingBottom: bottom }]}
       >
-        <Arrival
-          style={[styles.sheet, { paddingTop: top, paddingBottom: bottom }]}
-        >
-          <View style={styles.bar}>
-            <IconButton
-              icon={RotateCw}
-              look={flipped ? 'tinted' : 'quiet'}
-              label={t('translate.flip')}
-              onPress={() => setFlipped(!flipped)}
-            />
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </View>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-            <AppText
-              variant="poster"
-              lang={turn.targetLang}
-              maxFontSizeMultiplier={1.2}
-              style={[isShort && styles.huge, flipped && styles.flipped]}
-            >
-              {turn.targetText}
+        <View style={styles.bar}>
+          <IconButton
+            icon={RotateCw}
+            look={flipped ? 'tinted' : 'quiet'}
+            label={t('translate.flip')}
+            onPress={() => setFlipped(!flipped)}
+          />
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <AppText
+            variant="poster"
+            lang={turn.targetLang}
+            maxFontSizeMultiplier={1.2}
+            style={[isShort && styles.huge, flipped && styles.flipped]}
+          >
+            {turn.targetText}
+          </AppText>
+          {turn.reading !== '' && (
+            <AppText variant="reading" color="blue" lang="en">
+              {turn.reading}
             </AppText>
-            {turn.reading !== '' && (
-              <AppText variant="reading" color="blue" lang="en">
-                {turn.reading}
-              </AppText>
-            )}
-            <View style={styles.dash} />
-            <AppText variant="reading" color="muted" lang={turn.sourceLang}>
-              {turn.sourceText}
-            </AppText>
-          </ScrollView>
-          <View style={styles.footer}>
+          )}
+          <View style={styles.dash} />
+          <AppText variant="reading" color="muted" lang={turn.sourceLang}>
+            {turn.sourceText}
+          </AppText>
+        </ScrollView>
+        <View style={styles.footer}>
+          <TextGrowthLimit value={BAR_TEXT_GROWTH}>
             {readAloud.lacksVoice ? (
               <NoVoiceNotice />
             ) : (
               <Button {...readAloud.button} />
             )}
-          </View>
-        </Arrival>
-      </Modal>
-    )
+          </TextGrowthLimit>
+        </View>
+      </Arrival>
+    </QueuedModal>
   );
 }
 

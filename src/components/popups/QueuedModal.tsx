@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Modal } from 'react-native';
 import { create } from 'zustand';
 
 const useWaitingLine = create<symbol[]>(() => []);
@@ -6,8 +7,7 @@ const useWaitingLine = create<symbol[]>(() => []);
 // iOS needs a moment after one modal has gone before it can present the next.
 export const MODAL_SETTLE_MS = 60;
 
-/** Popups show one at a time, in the order in which they asked. */
-export function usePopupTurn(): boolean {
+function useTurn(): boolean {
   const [ticket, setTicket] = useState<symbol | null>(null);
 
   useEffect(() => {
@@ -27,4 +27,28 @@ export function usePopupTurn(): boolean {
   }, []);
 
   return useWaitingLine(line => line[0] === ticket);
+}
+
+interface Props {
+  label: string;
+  /** Android's Back. */
+  onClose?: () => void;
+  children: ReactNode;
+}
+
+/** Covers the whole screen. These show one at a time, in the order in which they asked. */
+export function QueuedModal({ label, onClose, children }: Props) {
+  return (
+    useTurn() && (
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={label}
+        onRequestClose={() => onClose?.()}
+      >
+        {children}
+      </Modal>
+    )
+  );
 }
