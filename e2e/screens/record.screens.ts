@@ -53,6 +53,7 @@ tour('record', async ({ page, context, open, shoot, t, lang }) => {
   await context.setOffline(true);
   await button(t('record.askNow')).click();
   await shoot('record-offline');
+  await context.setOffline(false);
   await page.getByRole('radio', { name: t('record.filter.notes') }).click();
   await shoot('record-notes');
   await page

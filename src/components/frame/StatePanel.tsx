@@ -45,7 +45,12 @@ export function StatePanel({
         picture
       )}
       <View aria-live="polite" collapsable={false} style={styles.words}>
-        <AppText role="heading" variant="title" style={styles.centred}>
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={1.75}
+          style={styles.centred}
+        >
           {title}
         </AppText>
         {message !== undefined && (

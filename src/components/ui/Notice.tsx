@@ -53,7 +53,12 @@ export function Notice({
           onPress={action.onPress}
           style={[styles.action, { backgroundColor: colors[ink] }]}
         >
-          <AppText variant="small" weight="bold" color="onAccent">
+          <AppText
+            variant="small"
+            weight="bold"
+            color="onAccent"
+            style={styles.actionLabel}
+          >
             {action.label}
           </AppText>
         </Touch>
@@ -99,10 +104,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
+  actionLabel: { textAlign: 'center' },
   words: { flex: 1 },
   action: {
     flexGrow: 1,
-    alignItems: 'center',
     maxWidth: '100%',
     minHeight: SIZE.touch,
     justifyContent: 'center',

@@ -1,3 +1,4 @@
+import { letterWidth } from '../../domain/letterWidth';
 import { foldForSearch } from '../../domain/searchText';
 
 export interface Piece {
@@ -12,7 +13,6 @@ const LETTER =
 /** In the width of a Latin letter. A match further in than `uncut` gets `lead` before it. */
 const WIDTH = { uncut: 32, lead: 20 };
 const MOST_LETTERS = 200;
-const FIRST_WIDE_LETTER = '\u2e80';
 
 // On a phone each fold is a call into the platform, and an alphabet is small.
 const foldedLetters = new Map<string, string>();
@@ -42,7 +42,7 @@ function findWords(letters: string[], words: string[]): [number, number][] {
 function stepBack(letters: string[], from: number, width: number): number {
   let index = from;
   for (let left = width; index > 0 && left > 0; index--)
-    left -= (letters[index - 1] ?? '') < FIRST_WIDE_LETTER ? 1 : 2;
+    left -= letterWidth(letters[index - 1] ?? '');
   return index;
 }
 

@@ -2,12 +2,12 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
+import { Facts } from '../../../components/ui/Facts';
 import { Tag } from '../../../components/ui/Tag';
 import type { JourneyStatus } from '../../../domain/entities';
 import type { LibraryEntry, Timing } from '../../../domain/library';
 import { useSetting } from '../../../hooks/useRuntime';
 import { formatTripDates } from '../../../i18n/formatDate';
-import { joinFacts } from '../../../i18n/joinFacts';
 import { themedStyles, usePalette } from '../../../theme/themedStyles';
 import { RADIUS, SPACE, type Tone } from '../../../theme/tokens';
 import { NextStop } from './NextStop';
@@ -59,15 +59,13 @@ export function CardFacts({
         />
       )}
       <View style={styles.schedule}>
-        <AppText
-          variant="caption"
+        <Facts
+          facts={[
+            { text: formatTripDates(journey, uiLang) },
+            { text: describeTiming(timing, journey.days, t) },
+          ]}
           style={cramped ? styles.datesAbove : styles.datesBeside}
-        >
-          {joinFacts(
-            formatTripDates(journey, uiLang),
-            describeTiming(timing, journey.days, t),
-          )}
-        </AppText>
+        />
         <Tag tone={STATUS_TONES[status]} label={t(`common.status.${status}`)} />
       </View>
       <View style={styles.progress}>

@@ -24,6 +24,8 @@ export function CityStep({
   const [searching, setSearching] = useState(false);
   const { city } = choice;
   const name = city?.name ?? choice.text.trim();
+  const detail =
+    city && (city.region === name ? city.country : whereabouts(city));
   const problem = searching ? null : cityProblem(choice, submitted);
 
   return (
@@ -33,7 +35,7 @@ export function CityStep({
         label={t('newJourney.city.label')}
         value={name || t('newJourney.city.placeholder')}
         isPlaceholder={!name}
-        detail={city ? whereabouts(city) : undefined}
+        detail={detail ?? undefined}
         onPress={() => setSearching(true)}
       />
       {problem && <StepError message={t(`newJourney.city.${problem}`)} />}

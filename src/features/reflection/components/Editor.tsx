@@ -58,7 +58,9 @@ const styles = StyleSheet.create({
   entry: {
     flex: 1,
     paddingHorizontal: PAGE_MARGIN,
-    paddingTop: SPACE.l,
+    // The margin stays when the text scrolls, and keeps it off the prompt.
+    marginTop: SPACE.s,
+    paddingTop: SPACE.s,
     paddingBottom: SPACE.l,
   },
 });

@@ -2,6 +2,7 @@ import type { PlannedPlace } from '@temavia/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, type AppTextProps } from '../../../components/ui/AppText';
+import { Facts } from '../../../components/ui/Facts';
 import type { Stop } from '../../../domain/entities';
 import { useRouteScope } from '../routeScope';
 
@@ -20,10 +21,6 @@ export function PlaceNames({
 }: Props) {
   const { t } = useTranslation();
   const { lang, localLang } = useRouteScope();
-  const look: AppTextProps = {
-    variant: 'caption',
-    ...(!quiet && { weight: 'semibold', color: 'blue' }),
-  };
 
   return (
     <View style={styles.names}>
@@ -37,17 +34,17 @@ export function PlaceNames({
           {t('route.stop.own')}
         </AppText>
       ) : (
-        <AppText {...look} numberOfLines={numberOfLines} lang={lang}>
-          {name}
-          {!quiet && localName !== '' && localName !== name && (
-            <>
-              {' · '}
-              <AppText {...look} lang={localLang}>
-                {localName}
-              </AppText>
-            </>
-          )}
-        </AppText>
+        <Facts
+          facts={[
+            { text: name, lang },
+            {
+              text: quiet || localName === name ? null : localName,
+              lang: localLang,
+            },
+          ]}
+          numberOfLines={numberOfLines}
+          {...(!quiet && { weight: 'semibold', color: 'blue' })}
+        />
       )}
     </View>
   );

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { TitleBar } from '../../../components/frame/TitleBar';
-import { AppText } from '../../../components/ui/AppText';
+import { Facts } from '../../../components/ui/Facts';
 import { routeTally } from '../../../domain/routeOutline';
 import { currentStatus } from '../../../domain/status';
 import { useLiveJourney } from '../../../hooks/useLiveJourney';
@@ -15,8 +14,6 @@ interface Props {
   children: ReactNode;
 }
 
-const SEPARATOR = '\u00a0·\u00a0';
-
 export function RouteTitle({ outline: { journey, days }, children }: Props) {
   const { t } = useTranslation();
   const status = currentStatus(useLiveJourney(journey), useToday());
@@ -27,22 +24,13 @@ export function RouteTitle({ outline: { journey, days }, children }: Props) {
     (stops === 0 || status === 'completed') && t(`common.status.${status}`),
   );
 
-  // The progress wraps as a whole, and no topic is long enough to push it out.
-  const subtitle = (
-    <View style={styles.subtitle}>
-      <AppText
-        variant="caption"
-        lang={journey.nativeLang}
-        numberOfLines={1}
-        style={styles.fact}
-      >
-        {journey.topic + SEPARATOR}
-      </AppText>
-      <AppText variant="caption" style={styles.fact}>
-        {progress}
-      </AppText>
-    </View>
-  );
+  // On one line, no topic is long enough to push the progress out.
+  const topic = {
+    text: journey.topic,
+    lang: journey.nativeLang,
+    numberOfLines: 1,
+  };
+  const subtitle = <Facts facts={[topic, { text: progress }]} />;
 
   return (
     <TitleBar title={journey.city} subtitle={subtitle}>
@@ -50,8 +38,3 @@ export function RouteTitle({ outline: { journey, days }, children }: Props) {
     </TitleBar>
   );
 }
-
-const styles = StyleSheet.create({
-  subtitle: { flexDirection: 'row', flexWrap: 'wrap' },
-  fact: { maxWidth: '100%' },
-});

@@ -6,7 +6,6 @@ import { CharacterCount } from '../../../components/ui/CharacterCount';
 import { TextEntry } from '../../../components/ui/TextEntry';
 import { themedStyles } from '../../../theme/themedStyles';
 import { RADIUS, SPACE } from '../../../theme/tokens';
-import { BAR_TEXT_GROWTH, growthLimitProps } from '../../../theme/typography';
 import type { ComposerState } from '../useComposer';
 import { MicrophoneButton } from './MicrophoneButton';
 import { RecordingPanel } from './RecordingPanel';
@@ -35,7 +34,6 @@ export function Composer({ composer }: { composer: ComposerState }) {
           <TextEntry
             bare
             multiline
-            {...growthLimitProps(BAR_TEXT_GROWTH)}
             lang={lang}
             label={t('translate.text')}
             placeholder={t('translate.speaker.type', { lng: lang })}

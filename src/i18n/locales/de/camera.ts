@@ -32,7 +32,7 @@ export const camera = {
   savedTo: 'Abgelegt unter „{{name}}“',
   keep: 'Foto behalten, später fragen',
   kept: 'Das Foto wartet in deinem Journal. Gesendet wird es erst, wenn du fragst.',
-  followUp: 'Mehr zum Foto fragen',
+  followUp: 'Weiter nachfragen',
   send: 'Frage senden',
   discard: 'Verwerfen',
   discardPhoto: {

@@ -17,10 +17,10 @@ export const report = {
   fromLatest: 'aus den neuesten {{sent, number}} von {{total, number}}',
   grown: 'Dein Journal ist seit diesem Bericht gewachsen.',
   discoveries: 'Entdeckungen',
-  highlights: 'Tageshöhepunkte',
+  highlights: 'Höhepunkte der Tage',
   connections: 'Zusammenhänge',
   openQuestions: 'Offene Fragen',
-  summary: 'Zusammenfassung',
+  summary: 'Fazit',
   carryOn: 'In andere Stadt mitnehmen',
   file: {
     route: 'Route',

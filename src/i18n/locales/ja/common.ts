@@ -37,7 +37,7 @@ export const common = {
   profile: {
     student: {
       name: '学生',
-      hint: 'キャンパス中心、予算は控えめ',
+      hint: '大学中心、予算は控えめ',
     },
     researcher: {
       name: '研究者・専門家',

@@ -1,6 +1,6 @@
 export const report = {
   title: '学習レポート',
-  locked: '訪問やメモをするか、1日たつとレポートを作れます。',
+  locked: 'レポートは訪問・メモの後か翌日に作れます。',
   emptyRecord: '先にメモ、翻訳、写真のいずれかを追加してください。',
   explanation:
     'レポートはあなた自身の記録から作られ、どの発見も元の記録をたどれます。',
@@ -9,7 +9,7 @@ export const report = {
   regenerate: '作り直す',
   export: '書き出す',
   writing: 'レポートを作成しています',
-  mayLeave: 'この画面を離れても、作成は続きます。',
+  mayLeave: '画面を離れても作成は続きます。',
   ready: 'レポートができました',
   recordSafe: '記録はそのまま残っています。',
   fromItems_other: '{{count, number}}件の記録から',

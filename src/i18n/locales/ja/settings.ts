@@ -28,7 +28,7 @@ export const settings = {
   restore: {
     action: 'ファイルから復元',
     running: '復元中…',
-    done: 'バックアップを復元しました',
+    done: '復元が完了しました',
     changed: '追加・更新した内容：',
     count: {
       journeys_other: '旅{{count, number}}件',
@@ -61,7 +61,7 @@ export const settings = {
   erase: {
     action: 'すべてのデータを消去',
     first: {
-      title: 'すべてのデータを消去しますか？',
+      title: '全データを消去しますか？',
       message:
         'この端末の旅、メモ、翻訳、写真、レポート、設定がすべて削除されます。残しておきたい場合は、先にファイルにバックアップしてください。',
       confirm: '続ける',
