@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import type { ModelCall } from './model';
 import type { ModelConfig } from './modelConfig';
 import { PHOTO_URL_PREFIX, photoBody } from './photoBody';
+import { strictSchema } from './strictSchema';
 
 function userContent({ input, jpeg }: ModelCall) {
   const text = JSON.stringify(input);
@@ -11,15 +11,6 @@ function userContent({ input, jpeg }: ModelCall) {
     { type: 'text', text },
   ];
 }
-
-const strictSchema = (schema: z.ZodType) =>
-  z.toJSONSchema(schema, {
-    target: 'draft-7',
-    override({ jsonSchema }) {
-      // Strict mode wants the list even of an object with no keys.
-      if (jsonSchema.type === 'object') jsonSchema.required ??= [];
-    },
-  });
 
 function chatFields(call: ModelCall, config: ModelConfig) {
   const fields: Record<string, unknown> = {

@@ -67,8 +67,10 @@ export async function* readChatStream(body: Readable, listeners: Listeners) {
     },
   });
 
-  // It only tells when text is due, since a stream that fails drops its buffer.
-  const due = new Transform({
+  // Held outside the stream, which drops its buffer when it fails.
+  const pieces: string[] = [];
+  const rest = () => [...pieces, gathered].filter(Boolean);
+  const reader = new Transform({
     readableObjectMode: true,
     transform(bytes, _encoding, done) {
       try {
@@ -77,24 +79,22 @@ export async function* readChatStream(body: Readable, listeners: Listeners) {
         return done(error as Error);
       }
       if (gathered.length >= PIECE_CHARACTERS || gathered.includes('}')) {
-        this.push(true);
+        pieces.push(gathered);
+        gathered = '';
+        this.push(pieces);
       }
       done();
     },
   });
 
-  function* take() {
-    const text = gathered;
-    gathered = '';
-    if (text) yield text;
-  }
-
   try {
-    for await (const _ of pipeline(body, due, () => {})) yield* take();
+    for await (const due of pipeline(body, reader, () => {})) {
+      yield* (due as string[]).splice(0);
+    }
   } catch (error) {
     // Text before a failure is still good, but text before a refusal is not.
-    if (!isRefusal(error)) yield* take();
+    if (!isRefusal(error)) yield* rest();
     throw error;
   }
-  yield* take();
+  yield* rest();
 }

@@ -54,11 +54,13 @@ const PRIORITY: Record<TaskName, number> = {
   syllabus: 1,
 };
 
+const acceptedSchema = z.boolean();
+
 /** A model bound to a grammar can decline only through a field. */
 const declinable = (question: Question): ModelCall => ({
   ...question,
   replySchema: z.object({
-    accepted: z.boolean(),
+    accepted: acceptedSchema,
     ...question.replySchema.shape,
   }),
 });

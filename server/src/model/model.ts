@@ -10,7 +10,7 @@ export interface ModelCall {
   instructions: string;
   /** Sent as JSON, so that a learner's text stays data. */
   input: unknown;
-  replySchema: z.ZodType;
+  replySchema: z.ZodObject;
   maxOutputTokens: number;
   jpeg?: Uint8Array;
   signal: AbortSignal;
