@@ -5,6 +5,7 @@ import type { ModelGateway } from '../model/gateway';
 import type { Gazetteer } from '../places/gazetteer';
 import { openEventStream } from '../route/eventStream';
 import { generateRoute } from '../route/generateRoute';
+import { queuedLookUps } from '../route/queuedLookUps';
 import type { UploadGate } from '../uploads/uploadGate';
 
 /** Several times what seven held days come to. */
@@ -15,6 +16,7 @@ export function routeRoutes(
   gazetteer: Gazetteer,
   admit: UploadGate,
 ) {
+  const lookUps = queuedLookUps(gazetteer);
   return new Hono().post(
     '/',
     admit(MAX_BODY_BYTES),
@@ -24,7 +26,7 @@ export function routeRoutes(
       const body = await openEventStream({
         signal: c.req.raw.signal,
         run: (emit, signal) =>
-          generateRoute(request, { gateway, gazetteer, signal, emit }),
+          generateRoute(request, { gateway, gazetteer: lookUps, signal, emit }),
         causeOfSilence: () => (gateway.hasWaitingCalls() ? 'busy' : 'timeout'),
         // The status may be sent by then, but the log line is not.
         onFailure: error => (c.error = error),
