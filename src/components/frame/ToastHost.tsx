@@ -53,7 +53,6 @@ export function ToastHost() {
   const top = Math.max(useHeaderEdge(), useSafeAreaInsets().top);
   return (
     <View style={[styles.stage, { top }]}>
-      {' '}
       <Toast
         type="done"
         config={TOASTS}
