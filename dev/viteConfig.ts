@@ -61,12 +61,15 @@ export interface WebOptions {
   port?: number;
   /** Where a build goes, and is served from. */
   outDir?: string;
+  /** Without React's checks and warnings, as a phone's release build is. */
+  release?: boolean;
 }
 
 export function createViteConfig({
   apiUrl,
   port,
   outDir,
+  release = false,
 }: WebOptions): InlineConfig {
   const server = {
     host: '127.0.0.1',
@@ -81,7 +84,13 @@ export function createViteConfig({
     envDir: false,
     logLevel: 'warn',
     plugins: [{ ...worklets, enforce: 'pre' }, react(), serveTextReader],
-    define: { __DEV__: String(!outDir), global: 'globalThis' },
+    define: {
+      __DEV__: String(!release),
+      'process.env.NODE_ENV': JSON.stringify(
+        release ? 'production' : 'development',
+      ),
+      global: 'globalThis',
+    },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions,
@@ -100,6 +109,7 @@ export function createViteConfig({
     build: {
       outDir,
       emptyOutDir: true,
+      minify: release,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: { moduleTypes },

@@ -20,7 +20,7 @@ function stackDatabase() {
 }
 
 /** The slow part, done once: a build of the app and a throwaway database with the larger cities. */
-export async function prepareStack() {
+export async function prepareStack({ release = false } = {}) {
   const database = await stackDatabase();
   const outDir = await mkdtemp(join(tmpdir(), 'temavia-web-'));
   async function discard() {
@@ -31,7 +31,10 @@ export async function prepareStack() {
       minPopulation: 100_000,
       showProgress: false,
     });
-    await build({ ...createViteConfig({ outDir }), logLevel: 'error' });
+    await build({
+      ...createViteConfig({ outDir, release }),
+      logLevel: 'error',
+    });
   } catch (error) {
     await discard();
     throw error;

@@ -74,8 +74,8 @@ body {
   }
   #app,
   body > div > div {
+    overflow: hidden;
     border-radius: 32px;
-    clip-path: inset(0 round 32px);
   }
   #controls {
     display: block;
