@@ -60,6 +60,11 @@ async function appendToFile(path: string, content: Uint8Array) {
   forgetUrl(path);
 }
 
+function unlessGone(error: DOMException): null {
+  if (error.name !== 'NotFoundError') throw error;
+  return null;
+}
+
 export const browserFiles: FileStore = {
   async displayUri(path) {
     const url =
@@ -94,13 +99,7 @@ export const browserFiles: FileStore = {
     const { folder, name } = splitPath(path);
     forgetUrl(path);
     await finishAppending(path);
-    await (
-      await openFolder(folder)
-    )
-      .removeEntry(name)
-      .catch((error: DOMException) => {
-        if (error.name !== 'NotFoundError') throw error;
-      });
+    await (await openFolder(folder)).removeEntry(name).catch(unlessGone);
   },
 
   async list(folder) {
@@ -111,12 +110,10 @@ export const browserFiles: FileStore = {
     );
     const files = [];
     for await (const entry of (await openFolder(folder)).values())
-      if (entry instanceof FileSystemFileHandle) files.push(entry);
-    return Promise.all(
-      files.map(async file => ({
-        path: `${folder}/${file.name}`,
-        bytes: (await file.getFile()).size,
-      })),
+      if (entry instanceof FileSystemFileHandle)
+        files.push(entry.getFile().catch(unlessGone));
+    return (await Promise.all(files)).flatMap(file =>
+      file ? [{ path: `${folder}/${file.name}`, bytes: file.size }] : [],
     );
   },
 
