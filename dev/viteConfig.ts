@@ -114,7 +114,7 @@ export function createViteConfig({
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: { moduleTypes },
     },
-    server,
+    server: { ...server, warmup: { clientFiles: ['./main.tsx'] } },
     preview: server,
   };
 }

@@ -72,10 +72,11 @@ body {
       0 0 0 1px light-dark(#c9ced9, #2b303d),
       0 20px 60px #0f111733;
   }
-  #app,
-  body > div > div {
-    overflow: hidden;
+  #app {
     border-radius: 32px;
+  }
+  body > div > div {
+    clip-path: inset(0 round 32px);
   }
   #controls {
     display: block;
