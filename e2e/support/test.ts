@@ -11,8 +11,10 @@ type Fixtures = {
 };
 type WorkerFixtures = { stack: Awaited<ReturnType<typeof serveStack>> };
 
-// Chromium itself logs every cut connection and error status.
-const BROWSER_NOISE = /^Failed to load resource|GL Driver|GPU stall/;
+// Chromium itself logs every cut connection and error status, and Reanimated notes
+// that Reduce Motion is on, which the tours ask for.
+const BROWSER_NOISE =
+  /^Failed to load resource|GL Driver|GPU stall|^\[Reanimated\] Reduced motion setting is enabled/;
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
   // A server for each worker, so that one test's faults reach no other.
