@@ -1,12 +1,8 @@
 import type { Runtime } from '../../src/actions/runtime';
-import {
-  TABLE_NAMES,
-  TABLES,
-  type EntityOf,
-  type TableName,
-} from '../../src/storage/tables';
+import type { LibraryRows } from '../../src/domain/libraryRows';
+import { TABLE_NAMES, TABLES } from '../../src/storage/tables';
 
-export type SampleRows = { [Name in TableName]?: EntityOf<Name>[] };
+export type SampleRows = Partial<LibraryRows>;
 
 export function storeSamples(
   { db }: Pick<Runtime, 'db'>,

@@ -88,7 +88,4 @@ export const TABLES = {
 };
 
 export type TableName = keyof typeof TABLES;
-export type EntityOf<Name extends TableName> = Parameters<
-  (typeof TABLES)[Name]['insert']
->[0];
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
