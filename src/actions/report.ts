@@ -2,7 +2,8 @@ import { throwIfAborted } from '../domain/abort';
 import { nowInstant } from '../domain/dates';
 import { newId } from '../domain/ids';
 import { reportRequest } from '../domain/report';
-import { readStudy, reportReplacement } from '../storage/study';
+import { reportReplacement } from '../storage/reports';
+import { readStudy } from '../storage/study';
 import { journeyTable } from '../storage/tables';
 import type { Runtime } from './runtime';
 

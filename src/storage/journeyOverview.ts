@@ -3,7 +3,7 @@ import type { RecordCounts } from '../domain/record';
 import type { Database } from './database';
 import { readJourneyPlan } from './journeys';
 import { readRecordCounts } from './record';
-import { reportTable } from './tables';
+import { readReport } from './reports';
 
 /** Everything that a journey holds, with its record only counted. */
 export interface JourneyOverview extends JourneyPlan {
@@ -15,10 +15,10 @@ export async function readJourneyOverview(
   db: Database,
   journeyId: string,
 ): Promise<JourneyOverview | null> {
-  const [plan, record, [report = null]] = await Promise.all([
+  const [plan, record, report] = await Promise.all([
     readJourneyPlan(db, journeyId),
     readRecordCounts(db, journeyId),
-    reportTable.select(db, 'WHERE journeyId = ?', [journeyId]),
+    readReport(db, journeyId),
   ]);
   return plan && { ...plan, record, report };
 }
