@@ -5,6 +5,12 @@ import { chromiumOptions, PHONE_VIEWPORT } from '../dev/harness/chromium';
 const fromHere = (path: string) =>
   fileURLToPath(new URL(path, import.meta.url));
 
+/** Midnight completes journeys and moves "today", so tests run where it is now noon. */
+function zoneAtNoon() {
+  const hoursWest = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+}
+
 export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: fromHere('./support/globalSetup.ts'),
@@ -17,6 +23,7 @@ export default defineConfig({
     launchOptions: chromiumOptions(),
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
+    timezoneId: zoneAtNoon(),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

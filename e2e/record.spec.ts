@@ -127,31 +127,36 @@ test('deleting asks first, and a photo goes with its last question, offline', as
   await expect(buttonContaining(page, 'From the tower')).toBeVisible();
 });
 
-test('entries keep their day and time after a flight', async ({
-  page,
-  context,
-}) => {
-  const phone = await context.newCDPSession(page);
-  const flyTo = timezoneId =>
-    phone.send('Emulation.setTimezoneOverride', { timezoneId });
-  await flyTo('Europe/Berlin');
-  await page.clock.setFixedTime('2027-11-01T18:00:00+01:00');
-  await openApp(page);
-  await goTo(page, 'Reflection', { journeyId: null });
-  await page.getByRole('textbox').fill('Dusk at the lock');
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+test.describe(() => {
+  // Chromium takes one override of its zone at a time.
+  test.use({ timezoneId: '' });
 
-  await flyTo('Asia/Seoul');
-  await restartApp(page);
-  expect(await page.evaluate(() => temavia.app.today.getState())).toBe(
-    '2027-11-02',
-  );
-  await goTo(page, 'Record', { journeyId: null });
-  await expect(page.getByRole('heading')).toHaveText([
-    'Record',
-    'Monday 1 November',
-  ]);
-  await expect(buttonContaining(page, 'Dusk at the lock')).toContainText(
-    '18:00',
-  );
+  test('entries keep their day and time after a flight', async ({
+    page,
+    context,
+  }) => {
+    const phone = await context.newCDPSession(page);
+    const flyTo = timezoneId =>
+      phone.send('Emulation.setTimezoneOverride', { timezoneId });
+    await flyTo('Europe/Berlin');
+    await page.clock.setFixedTime('2027-11-01T18:00:00+01:00');
+    await openApp(page);
+    await goTo(page, 'Reflection', { journeyId: null });
+    await page.getByRole('textbox').fill('Dusk at the lock');
+    await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+
+    await flyTo('Asia/Seoul');
+    await restartApp(page);
+    expect(await page.evaluate(() => temavia.app.today.getState())).toBe(
+      '2027-11-02',
+    );
+    await goTo(page, 'Record', { journeyId: null });
+    await expect(page.getByRole('heading')).toHaveText([
+      'Record',
+      'Monday 1 November',
+    ]);
+    await expect(buttonContaining(page, 'Dusk at the lock')).toContainText(
+      '18:00',
+    );
+  });
 });

@@ -152,12 +152,10 @@ test('acceptance 5: three ticks show as 3/6 on the card', async ({
 test('it opens where the learner was, and the day tabs jump and follow', async ({
   page,
 }) => {
-  const twoDaysAgo = new Date();
-  twoDaysAgo.setDate(twoDaysAgo.getDate() - 2);
-  const underWay = await seedPlan(page, {
-    days: 7,
-    startDate: twoDaysAgo.toLocaleDateString('sv'),
-  });
+  const twoDaysAgo = await page.evaluate(() =>
+    new Date(Date.now() - 2 * 86_400_000).toLocaleDateString('sv'),
+  );
+  const underWay = await seedPlan(page, { days: 7, startDate: twoDaysAgo });
   const heading = (index: number) =>
     page.getByRole('heading', { name: underWay.days[index].theme });
   await openRoute(page, underWay.journey.id);
