@@ -1,5 +1,5 @@
 import { addSampleLibrary, journeyCard, scrollDownTo } from './support/library';
-import { planJourney } from './support/planJourney';
+import { planJourney } from '../dev/harness/planJourney';
 import { expect, openApp, test } from './support/test';
 import { button } from './support/locators';
 

@@ -6,7 +6,7 @@ import {
 } from '../dev/harness/settingsScreen';
 import { facingSign, openCamera, shutter } from './support/camera';
 import { journeyCard } from './support/library';
-import { planJourney } from './support/planJourney';
+import { planJourney } from '../dev/harness/planJourney';
 import { seedPlan } from './support/route';
 import { setDiskFull } from './support/seedRecord';
 import { expect, openApp, test } from './support/test';

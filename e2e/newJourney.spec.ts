@@ -3,7 +3,7 @@ import {
   generateButton,
   pickCity,
   planJourney,
-} from './support/planJourney';
+} from '../dev/harness/planJourney';
 import { expect, openApp, test } from './support/test';
 
 const OFFLINE_NOTICE = 'Route generation needs a connection.';

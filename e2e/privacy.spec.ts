@@ -7,7 +7,7 @@ import {
 } from '../dev/harness/settingsScreen';
 import { facingSign, openCamera, shutter } from './support/camera';
 import { addSampleLibrary, journeyCard } from './support/library';
-import { generateButton, pickCity } from './support/planJourney';
+import { generateButton, pickCity } from '../dev/harness/planJourney';
 import { expect, openApp, restartApp, test } from './support/test';
 import {
   openTranslate,

@@ -1,5 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { generateButton, pickCity, planJourney } from './support/planJourney';
+import {
+  generateButton,
+  pickCity,
+  planJourney,
+} from '../dev/harness/planJourney';
 import { openRoute, seedPlan } from './support/route';
 import { expect, openApp, restartApp, test } from './support/test';
 import { translateTyped } from './support/translate';

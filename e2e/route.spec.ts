@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { journeyCard } from './support/library';
-import { planJourney } from './support/planJourney';
+import { planJourney } from '../dev/harness/planJourney';
 import { openRoute, seedPlan, unpin } from './support/route';
 import { expect, openApp, restartApp, test } from './support/test';
 import { buttonContaining } from './support/locators';

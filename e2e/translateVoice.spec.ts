@@ -1,5 +1,5 @@
 import { fakeMicrophone } from './support/fakeMicrophone';
-import { planJourney } from './support/planJourney';
+import { planJourney } from '../dev/harness/planJourney';
 import { expect, openApp, restartApp, test } from './support/test';
 import {
   holdMicrophone,

@@ -42,16 +42,25 @@ export async function prepareStack({ release = false } = {}) {
   return { databaseUrl: database.url, outDir, discard };
 }
 
-/** The real server with the stand-in model, and the built app in front of it, on free ports. */
-export async function serveStack({ databaseUrl, outDir }: PreparedStack) {
-  const api = await startDevServer({ databaseUrl, port: 0 });
+/** The built app in front of the server at `apiUrl`, on a free port. */
+export async function serveApp(outDir: string, apiUrl: string) {
   const web = await preview({
-    ...createViteConfig({ apiUrl: api.url, port: 0, outDir }),
+    ...createViteConfig({ apiUrl, port: 0, outDir }),
     logLevel: 'silent',
   });
   return {
+    url: `http://127.0.0.1:${(web.httpServer.address() as AddressInfo).port}`,
+    close: () => web.close(),
+  };
+}
+
+/** The real server with the stand-in model, and the built app in front of it. */
+export async function serveStack({ databaseUrl, outDir }: PreparedStack) {
+  const api = await startDevServer({ databaseUrl, port: 0 });
+  const web = await serveApp(outDir, api.url);
+  return {
     apiUrl: api.url,
-    webUrl: `http://127.0.0.1:${(web.httpServer.address() as AddressInfo).port}`,
+    webUrl: web.url,
     async close() {
       await web.close();
       await api.close();
