@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { deviceToday, type CalendarDate } from '../domain/dates';
 import type { FailureReason } from '../domain/failure';
@@ -43,6 +43,8 @@ export interface Runtime {
 export const STORAGE_READS = 'storage';
 
 function createReadCache(db: Database): QueryClient {
+  // The default is a timer, which can hold a finished read back for a frame.
+  notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
   const reads = new QueryClient({
     defaultOptions: {
       // Local reads work offline, go stale only by a commit, and leave with their screen.

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../../theme/tokens';
@@ -19,7 +19,11 @@ interface Props {
   children?: ReactNode;
 }
 
-export function BackButton({ onPress }: { onPress?: () => unknown }) {
+export const BackButton = memo(function BackButton({
+  onPress,
+}: {
+  onPress?: () => unknown;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // A second tap during the transition must not leave the screen beneath too.
@@ -33,7 +37,7 @@ export function BackButton({ onPress }: { onPress?: () => unknown }) {
       <Glyph icon={ChevronLeft} size={26} />
     </Touch>
   );
-}
+});
 
 export function TitleBar({ title, subtitle, isTab, onBack, children }: Props) {
   return (

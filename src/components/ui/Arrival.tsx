@@ -1,19 +1,18 @@
-import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { MOTION } from '../../theme/tokens';
 
-/** Fades its content in on mounting. Reanimated skips the fade under Reduce Motion. */
+/** Fades its content in on mounting. */
 export function Arrival({ style, ...props }: ViewProps) {
-  const opacity = useSharedValue(0);
-  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(
-    () => opacity.set(withTiming(1, { duration: MOTION.rowInMs })),
-    [opacity],
+  const reducedMotion = useReducedMotion();
+  return (
+    <Animated.View {...props} style={[style, !reducedMotion && styles.fade]} />
   );
-  return <Animated.View {...props} style={[style, fade]} />;
 }
+
+const styles = css.create({
+  fade: {
+    animationName: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
+    animationDuration: MOTION.rowInMs,
+  },
+});

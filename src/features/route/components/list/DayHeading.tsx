@@ -34,7 +34,7 @@ export const DayHeading = memo(function DayHeading({
           <Block>
             <GhostLines />
             {isAwaited ? (
-              <Awaiting label={t('route.stream.planningDay')} />
+              <Awaiting part="planningDay" />
             ) : (
               <AppText variant="caption">{t('route.stream.missing')}</AppText>
             )}
