@@ -1,18 +1,20 @@
+import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { MOTION } from '../../theme/tokens';
 
-/** Fades its content in on mounting. */
+/** Fades its content in on mounting. Reanimated skips the fade under Reduce Motion. */
 export function Arrival({ style, ...props }: ViewProps) {
-  const reducedMotion = useReducedMotion();
-  return (
-    <Animated.View {...props} style={[style, !reducedMotion && styles.fade]} />
+  // On a phone, a CSS animation would show the content for one frame before it begins.
+  const opacity = useSharedValue(0);
+  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(
+    () => opacity.set(withTiming(1, { duration: MOTION.rowInMs })),
+    [opacity],
   );
+  return <Animated.View {...props} style={[style, fade]} />;
 }
-
-const styles = css.create({
-  fade: {
-    animationName: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
-    animationDuration: MOTION.rowInMs,
-  },
-});
