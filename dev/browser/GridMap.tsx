@@ -1,18 +1,17 @@
-import { toRadians, type Point } from '@temavia/contract';
-import { useState } from 'react';
+import type { Point } from '@temavia/contract';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Polyline } from 'react-native-svg';
 import { AppText } from '../../src/components/ui/AppText';
 import { Touch } from '../../src/components/ui/Touch';
 import type { MapCanvasProps } from '../../src/device/map';
-import { degreesEast, frameAround } from '../../src/domain/mapFrame';
+import {
+  degreesEast,
+  fitFrame,
+  frameAround,
+  type MapSize,
+} from '../../src/domain/mapFrame';
 import { usePalette, useThemeName } from '../../src/theme/themedStyles';
 import { SIZE, SPACE } from '../../src/theme/tokens';
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 const GROUND = {
   light: { land: '#E8ECE4', street: '#FFFFFF' },
@@ -25,7 +24,7 @@ const SCALE_METRES = [10_000, 1000, 100, 10].flatMap(unit =>
   [5, 2, 1].map(times => times * unit),
 );
 
-function gridPath({ width, height }: Size, step: number): string {
+function gridPath({ width, height }: MapSize, step: number): string {
   const lines = (length: number, draw: (at: number) => string) =>
     Array.from({ length: Math.ceil(length / step) }, (_, index) =>
       draw((index + 1) * step),
@@ -37,51 +36,36 @@ function gridPath({ width, height }: Size, step: number): string {
 }
 
 /** Stands in for Google's map: true positions and scale, over a grid that is not real streets. */
-export function GridMap(props: MapCanvasProps) {
-  const [size, setSize] = useState<Size | null>(null);
-  const { land } = GROUND[useThemeName()];
-  return (
-    <View
-      onLayout={event => setSize(event.nativeEvent.layout)}
-      style={[StyleSheet.absoluteFill, styles.map, { backgroundColor: land }]}
-    >
-      {size && <Drawing {...props} size={size} />}
-    </View>
-  );
-}
-
-function Drawing({
+export function GridMap({
   trails,
+  size,
   insets,
   Pin,
   onSelect,
-  size,
-}: MapCanvasProps & { size: Size }) {
+}: MapCanvasProps) {
   const colors = usePalette();
-  const { street } = GROUND[useThemeName()];
+  const { land, street } = GROUND[useThemeName()];
   const pins = trails.flat();
   const frame = frameAround(pins);
-  const lonShrink = Math.cos(toRadians(frame.lat));
-  const freeHeight = Math.max(
-    SIZE.touch,
-    size.height - insets.top - insets.bottom,
-  );
-  const pixelsPerDegree = Math.min(
-    size.width / (frame.lonSpan * lonShrink),
-    freeHeight / frame.latSpan,
+  const { top, bottom, pixelsPerLat, pixelsPerLon } = fitFrame(
+    frame,
+    size,
+    insets,
   );
   const toX = ({ lon }: Point) =>
-    size.width / 2 + degreesEast(frame.lon, lon) * lonShrink * pixelsPerDegree;
+    size.width / 2 + degreesEast(frame.lon, lon) * pixelsPerLon;
   const toY = ({ lat }: Point) =>
-    insets.top + freeHeight / 2 - (lat - frame.lat) * pixelsPerDegree;
+    (top + size.height - bottom) / 2 - (lat - frame.lat) * pixelsPerLat;
 
   const toPixels = (metres: number) =>
-    (metres / METRES_PER_DEGREE) * pixelsPerDegree;
+    (metres / METRES_PER_DEGREE) * pixelsPerLat;
   const scale =
     SCALE_METRES.find(metres => toPixels(metres) <= LONGEST_SCALE_PIXELS) ?? 1;
 
   return (
-    <>
+    <View
+      style={[StyleSheet.absoluteFill, styles.map, { backgroundColor: land }]}
+    >
       <Svg aria-hidden width={size.width} height={size.height}>
         <Path
           d={gridPath(size, BLOCK_PIXELS)}
@@ -134,7 +118,7 @@ function Drawing({
           </View>
         </Touch>
       ))}
-    </>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { PlannedPlace, Point } from '@temavia/contract';
 import type { ComponentType } from 'react';
 import type { Journey } from '../domain/entities';
+import type { MapInsets, MapSize } from '../domain/mapFrame';
 
 export interface PinLook {
   number: number;
@@ -18,8 +19,8 @@ export interface MapCanvasProps {
   /** The pins of each day in walking order, at least one in all. A line joins each day's. */
   trails: MapPin[][];
   countryCode: string;
-  /** How much of the map lies under floating controls. */
-  insets: { top: number; bottom: number };
+  size: MapSize;
+  insets: MapInsets;
   Pin: ComponentType<PinLook>;
   onSelect(pinNumber: number): void;
 }

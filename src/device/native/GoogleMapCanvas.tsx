@@ -1,19 +1,20 @@
 import type { Point } from '@temavia/contract';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import MapView, {
   Marker,
   Polyline,
   PROVIDER_GOOGLE,
   type MapStyleElement,
 } from 'react-native-maps';
-import { frameAround } from '../../domain/mapFrame';
+import { fitFrame, frameAround } from '../../domain/mapFrame';
 import { useThemeName } from '../../theme/themedStyles';
 import { PALETTES } from '../../theme/tokens';
 import type { MapCanvasProps, MapPin } from '../map';
 import { onStreetMap } from './mapDatum';
 
 const MARKER_DRAWN_MS = 500;
+const PIXELS_PER_LON_AT_ZOOM_0 = 256 / 360;
 
 const paint = (featureType: string, elementType: string, color: string) => ({
   featureType,
@@ -46,6 +47,7 @@ const toLatLng = ({ lat, lon }: Point) => ({ latitude: lat, longitude: lon });
 export function GoogleMapCanvas({
   trails,
   countryCode,
+  size,
   insets,
   ...markerProps
 }: MapCanvasProps) {
@@ -57,30 +59,31 @@ export function GoogleMapCanvas({
     trail.map(pin => onStreetMap(pin, countryCode)),
   );
   const pins = drawnTrails.flat();
-  const { lat, lon, latSpan, lonSpan } = frameAround(pins);
-  // By value, so that picking or ticking a pin leaves the map where the learner moved it.
-  const region = useMemo(
-    () => ({
-      ...toLatLng({ lat, lon }),
-      latitudeDelta: latSpan,
-      longitudeDelta: lonSpan,
-    }),
-    [lat, lon, latSpan, lonSpan],
-  );
+  const frame = frameAround(pins);
+  const { top, bottom, pixelsPerLon } = fitFrame(frame, size, insets);
+  // Not a region: Android crashes on one that comes before Google's own layout, or does not fit.
+  const camera = {
+    center: toLatLng(frame),
+    zoom: Math.log2(pixelsPerLon / PIXELS_PER_LON_AT_ZOOM_0),
+    heading: 0,
+    pitch: 0,
+  };
+  const [initialCamera] = useState(camera);
+  const showPins = useEffectEvent(() => map.current?.setCamera(camera));
 
-  // At once: on Android, a change of padding would stop an animation halfway.
+  // By value, so that picking or ticking a pin leaves the map where the learner moved it.
   useEffect(() => {
-    if (ready) map.current?.animateToRegion(region, 0);
-  }, [ready, region]);
+    if (ready) showPins();
+  }, [ready, frame.lat, frame.lon, frame.latSpan, frame.lonSpan]);
 
   return (
     <MapView
       ref={map}
       provider={PROVIDER_GOOGLE}
-      initialRegion={region}
+      initialCamera={initialCamera}
       customMapStyle={MAP_STYLES[theme]}
       // Keeps Google's logo clear of the card.
-      mapPadding={{ ...insets, left: 0, right: 0 }}
+      mapPadding={{ top, bottom, left: 0, right: 0 }}
       moveOnMarkerPress={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -130,7 +133,10 @@ function PinMarker({
       tracksViewChanges={!drawn}
       onPress={() => onSelect(pin.number)}
     >
-      <Pin {...pin} />
+      {/* Flattened, the disc and its number would reach the marker as separate views. */}
+      <View collapsable={false}>
+        <Pin {...pin} />
+      </View>
     </Marker>
   );
 }

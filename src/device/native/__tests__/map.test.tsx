@@ -1,9 +1,9 @@
-import { distanceKm } from '@temavia/contract';
+import { distanceKm, toRadians } from '@temavia/contract';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { nativeMap } from '../map';
 
-const mockAnimateToRegion = jest.fn();
+const mockSetCamera = jest.fn();
 jest.mock('../buildSettings', () => ({ buildSettings: { hasMapsKey: true } }));
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = require('react');
@@ -11,7 +11,7 @@ jest.mock('react-native-maps', () => {
     __esModule: true,
     default: function MapView({ ref, ...props }) {
       useImperativeHandle(ref, () => ({
-        animateToRegion: mockAnimateToRegion,
+        setCamera: mockSetCamera,
       }));
       return createElement('MapView', props);
     },
@@ -32,10 +32,11 @@ const pin = (number, point, selected = false) => ({
   selected,
 });
 
-const canvas = (trails, countryCode = 'JP') => (
+const canvas = (trails, countryCode = 'JP', height = 560) => (
   <nativeMap.Canvas
     trails={trails}
     countryCode={countryCode}
+    size={{ width: 390, height }}
     insets={{ top: 40, bottom: 120 }}
     Pin={() => null}
     onSelect={onSelect}
@@ -80,10 +81,31 @@ test('the map is framed again for other pins, but not for a tapped one', () => {
   fireEvent.press(screen.getByLabelText('Stop 4'));
   expect(onSelect).toHaveBeenCalledWith(4);
   screen.rerender(canvas([[pin(1, a), pin(2, b)], [pin(4, c, true)]]));
-  expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+  expect(mockSetCamera).toHaveBeenCalledTimes(1);
 
   screen.rerender(canvas([[pin(4, c, true)]]));
-  expect(mockAnimateToRegion.mock.lastCall[0].latitude).toBe(c.lat);
+  expect(mockSetCamera.mock.lastCall[0].center.latitude).toBe(c.lat);
+});
+
+test.each([
+  ['wide', { lat: 35, lon: 135.65 }, { lat: 35.01, lon: 135.8 }, 560],
+  ['tall', { lat: 64.1, lon: -21.9 }, { lat: 64.2, lon: -21.89 }, 560],
+  ['cramped', { lat: 35, lon: 135.7 }, { lat: 35.02, lon: 135.71 }, 150],
+])('a %s day fits between the controls', (_, a, b, height) => {
+  showMap([[pin(1, a), pin(2, b)]], 'JP', height);
+  const { initialCamera, initialRegion, mapPadding } = screen.root.props;
+  expect(initialRegion).toBeUndefined();
+
+  const world = 256 * 2 ** initialCamera.zoom;
+  const mercator = ({ lat }) =>
+    Math.atanh(Math.sin(toRadians(lat))) / (2 * Math.PI);
+  const freeHeight = height - mapPadding.top - mapPadding.bottom;
+  expect(freeHeight).toBeGreaterThan(0);
+  const shareFilled = Math.max(
+    (world * (b.lon - a.lon)) / 360 / 390,
+    (world * (mercator(b) - mercator(a))) / freeHeight,
+  );
+  expect(shareFilled).toBeCloseTo(0.74);
 });
 
 test('a build without a key has no map to mount', () => {

@@ -40,6 +40,7 @@ export function RouteMap({
   const styles = useStyles();
   const online = useOnline();
   const { Canvas } = useRuntime().services.map;
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const [insets, setInsets] = useState({ top: 0, bottom: 0 });
   const [selectedNumber, select] = useState<number>();
 
@@ -96,14 +97,20 @@ export function RouteMap({
       }));
 
   return (
-    <>
-      <Canvas
-        trails={days.map(day => day.slots.flatMap(pinOf))}
-        countryCode={countryCode}
-        insets={insets}
-        Pin={PinDisc}
-        onSelect={select}
-      />
+    <View
+      onLayout={event => setSize(event.nativeEvent.layout)}
+      style={styles.map}
+    >
+      {size.height > 0 && (
+        <Canvas
+          trails={days.map(day => day.slots.flatMap(pinOf))}
+          countryCode={countryCode}
+          size={size}
+          insets={insets}
+          Pin={PinDisc}
+          onSelect={select}
+        />
+      )}
       <View onLayout={coverEdge('top')} style={[styles.edge, styles.top]}>
         {!online && (
           <Remark
@@ -128,11 +135,12 @@ export function RouteMap({
       <View onLayout={coverEdge('bottom')} style={[styles.edge, styles.bottom]}>
         <PinCard slot={selected} onShowInList={showSelected} />
       </View>
-    </>
+    </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  map: { flex: 1 },
   edge: {
     position: 'absolute',
     left: SPACE.m,
