@@ -11,7 +11,7 @@ import {
   type MapSize,
 } from '../../src/domain/mapFrame';
 import { usePalette, useThemeName } from '../../src/theme/themedStyles';
-import { SIZE, SPACE } from '../../src/theme/tokens';
+import { SPACE } from '../../src/theme/tokens';
 
 const GROUND = {
   light: { land: '#E8ECE4', street: '#FFFFFF' },
