@@ -6,18 +6,26 @@ import { SETTINGS_KEY } from './settings';
 /** Stands from the start of an erase until nothing is left. */
 const ERASING_KEY = 'temavia.erasing';
 
-async function removeEverything({ services, db }: Runtime): Promise<void> {
-  const { sql, files, keyValues } = services;
+/** A phone too full to store the mark must still be able to erase. */
+const markErasing = ({ services }: Runtime) =>
+  services.keyValues.setItem(ERASING_KEY, 'yes').catch(() => {});
+
+async function removeEverything(app: Runtime): Promise<void> {
+  const { sql, files, keyValues } = app.services;
   const steps = [
     // From here until it is opened again, the database refuses every write.
-    () => db.withWriteLock(() => sql.destroy()),
+    () => app.db.withWriteLock(() => sql.destroy()),
     ...FOLDERS.map(folder => () => files.clear(folder)),
     () => keyValues.removeItem(SETTINGS_KEY),
   ];
   // One thing that will not go is no reason to leave the others.
   const errors: unknown[] = [];
   for (const step of steps) await step().catch(error => errors.push(error));
-  if (errors.length > 0) throwStorageFailure(errors[0]);
+  if (errors.length > 0) {
+    // What did go has made room for the mark, if there was none before.
+    await markErasing(app);
+    throwStorageFailure(errors[0]);
+  }
   await keyValues.removeItem(ERASING_KEY).catch(throwStorageFailure);
 }
 
@@ -43,8 +51,7 @@ async function startAfresh(app: Runtime): Promise<void> {
  * would finish the erase, and take along whatever they had added since.
  */
 export async function eraseAll(app: Runtime): Promise<void> {
-  // A phone too full to store the mark must still be able to erase.
-  await app.services.keyValues.setItem(ERASING_KEY, 'yes').catch(() => {});
+  await markErasing(app);
   await app.jobs.whileStopped(
     () => true,
     () => app.inTurn.settings(() => startAfresh(app)),

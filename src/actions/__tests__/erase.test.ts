@@ -86,6 +86,18 @@ test('a phone too full to note that it is erasing still erases', async () => {
   await expectAsNew(phone);
 });
 
+test('an erase that fails on a full phone is still finished by the next launch', async () => {
+  const { app, services } = await usedPhone();
+  jest
+    .spyOn(services.keyValues, 'setItem')
+    .mockRejectedValueOnce(new Error('ENOSPC'));
+  jest.spyOn(services.sql, 'destroy').mockRejectedValueOnce(new Error('EIO'));
+  await expect(eraseAll(app)).rejects.toMatchObject({
+    reason: 'storageFailed',
+  });
+  await expectAsNew(await launchTestApp(services));
+});
+
 describe.each([
   ['sql', 'destroy'],
   ['files', 'clear'],
