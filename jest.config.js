@@ -5,6 +5,7 @@ const SHIPPED_UNCOMPILED = [
   '@shopify/flash-list',
   '@dr.pogodin',
   '@mhpdev',
+  'd3-polygon',
   'lucide-react-native',
   'nitro-core',
   'standard-navigation',

@@ -72,6 +72,19 @@ test.each([
   expect(drawnAt('Stop 1')).toEqual(point);
 });
 
+test.each([
+  ['Ping Shan, from Shenzhen', 'CN', { lat: 22.4449, lon: 114.0078 }, false],
+  ["St. Paul's, from Zhuhai", 'CN', { lat: 22.1976, lon: 113.5408 }, false],
+  ['Dongmen, from Hong Kong', 'HK', { lat: 22.5481, lon: 114.1153 }, true],
+  ['Gongbei, from Macao', 'MO', { lat: 22.2231, lon: 113.5478 }, true],
+])(
+  '%s is drawn as its own side of the border is',
+  (_, countryCode, point, isShifted) => {
+    showMap([[pin(1, point)]], countryCode);
+    expect(distanceKm(drawnAt('Stop 1'), point) > 0.3).toBe(isShifted);
+  },
+);
+
 test('the map is framed again for other pins, but not for a tapped one', () => {
   const [a, b, c] = [35, 35.01, 35.05].map(lat => ({ lat, lon: 135.7 }));
   showMap([[pin(1, a), pin(2, b)], [pin(4, c)]]);
