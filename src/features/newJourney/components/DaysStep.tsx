@@ -1,6 +1,6 @@
 import { LIMITS } from '@temavia/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Touch } from '../../../components/ui/Touch';
 import { themedStyles } from '../../../theme/themedStyles';
@@ -12,6 +12,9 @@ const DAY_COUNTS = Array.from(
   (_, index) => index + 1,
 );
 
+/** On a narrower phone, seven buttons in a row are too slim for a thumb. */
+const ONE_ROW_WIDTH = 375;
+
 export function DaysStep({
   days,
   onChange,
@@ -21,6 +24,7 @@ export function DaysStep({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const inTwoRows = useWindowDimensions().width < ONE_ROW_WIDTH;
   return (
     <>
       <StepAnswer
@@ -39,7 +43,11 @@ export function DaysStep({
             aria-checked={count === days}
             aria-label={t('common.dayCount', { count })}
             onPress={() => onChange(count)}
-            style={[styles.count, count === days && styles.chosen]}
+            style={[
+              styles.count,
+              inTwoRows && styles.oneOfFour,
+              count === days && styles.chosen,
+            ]}
           >
             <AppText
               lang="en"
@@ -57,7 +65,7 @@ export function DaysStep({
 }
 
 const useStyles = themedStyles(colors => ({
-  counts: { flexDirection: 'row', gap: 2, marginTop: 6 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, marginTop: 6 },
   count: {
     flex: 1,
     minHeight: SIZE.touch,
@@ -66,5 +74,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADIUS.tile,
     backgroundColor: colors.well,
   },
+  oneOfFour: { minWidth: '22%', maxWidth: '24%' },
   chosen: { backgroundColor: colors.blue },
 }));
