@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { failureReason } from '../../domain/failure';
+import { useGoBack } from '../../hooks/useGoBack';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
 import { GhostLines } from '../ui/GhostLines';
@@ -11,7 +11,7 @@ import { StatePanel } from './StatePanel';
 /** What a scrolling `ScreenFrame` shows while a read is loading, has failed or found nothing. */
 export function ReadFallback({ read }: { read: UseQueryResult }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
 
   if (read.isError) {
     return (
@@ -37,7 +37,7 @@ export function ReadFallback({ read }: { read: UseQueryResult }) {
       title={t('common.gone.title')}
       message={t('common.gone.message')}
     >
-      <Button label={t('common.close')} onPress={navigation.goBack} />
+      <Button label={t('common.close')} onPress={goBack} />
     </StatePanel>
   );
 }

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useGoBack } from '../../hooks/useGoBack';
 import { SIZE, SPACE } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Glyph } from '../ui/Glyph';
@@ -25,9 +25,7 @@ export const BackButton = memo(function BackButton({
   onPress?: () => unknown;
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  // A second tap during the transition must not leave the screen beneath too.
-  const goBack = () => navigation.isFocused() && navigation.goBack();
+  const goBack = useGoBack();
   return (
     <Touch
       aria-label={t('common.back')}

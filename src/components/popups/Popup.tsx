@@ -59,6 +59,18 @@ export function Popup(props: PopupProps) {
   );
 }
 
+const DOUBLE_TAP_MS = 300;
+
+/** A tap this early is the second half of the one that opened the popup, not an answer to it. */
+function useHasBeenSeen(): boolean {
+  const [seen, setSeen] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSeen(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return seen;
+}
+
 function PopupWindow({
   visible,
   title,
@@ -70,6 +82,7 @@ function PopupWindow({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const takesTaps = useHasBeenSeen() && visible;
   const presence = useSharedValue(0);
   const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
 
@@ -87,7 +100,7 @@ function PopupWindow({
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={onDismiss}
+        onPress={takesTaps ? onDismiss : undefined}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAvoidingView
@@ -97,7 +110,7 @@ function PopupWindow({
           { marginTop: insets.top, marginBottom: insets.bottom },
         ]}
       >
-        <View style={[styles.window, !visible && styles.leaving]}>
+        <View style={[styles.window, !takesTaps && styles.untouchable]}>
           <View style={styles.heading}>
             <AppText
               role="heading"
@@ -163,7 +176,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.block,
   },
-  leaving: { pointerEvents: 'none' },
+  untouchable: { pointerEvents: 'none' },
   heading: {
     flexDirection: 'row',
     minHeight: 60,

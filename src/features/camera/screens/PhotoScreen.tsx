@@ -6,6 +6,7 @@ import { TitleBar } from '../../../components/frame/TitleBar';
 import { useRecordItemMenu } from '../../../components/record/useRecordItemMenu';
 import type { PhotoQuestion } from '../../../domain/entities';
 import { useAction } from '../../../hooks/useAction';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useStored } from '../../../hooks/useStored';
 import type { StackScreenProps } from '../../../navigation/types';
 import { readPhotoThread } from '../../../storage/photoQuestions';
@@ -16,9 +17,10 @@ export function PhotoScreen(props: StackScreenProps<'Photo'>) {
   return <OpenedPhoto key={props.route.params.photoQuestionId} {...props} />;
 }
 
-function OpenedPhoto({ navigation, route }: StackScreenProps<'Photo'>) {
+function OpenedPhoto({ route }: StackScreenProps<'Photo'>) {
   const { t } = useTranslation();
   const { photoQuestionId } = route.params;
+  const goBack = useGoBack();
   const showItemMenu = useRecordItemMenu();
   // Remembered, since the question that opened the screen may be deleted before the others.
   const imagePath = useRef<string>(undefined);
@@ -32,8 +34,8 @@ function OpenedPhoto({ navigation, route }: StackScreenProps<'Photo'>) {
   useEffect(() => {
     const wasDeletedHere =
       read.data === null && imagePath.current !== undefined;
-    if (wasDeletedHere) navigation.goBack();
-  }, [read.data, navigation]);
+    if (wasDeletedHere) goBack();
+  }, [read.data, goBack]);
 
   const showMenu = useAction((_app, ...questions: PhotoQuestion[]) =>
     showItemMenu(questions.map(asked => ({ kind: 'photo', ...asked }))),

@@ -3,15 +3,17 @@ import { markJourneyOpened } from '../../../actions/journeys';
 import { ReadFallback } from '../../../components/frame/ReadFallback';
 import { ScreenFrame } from '../../../components/frame/ScreenFrame';
 import { TitleBar } from '../../../components/frame/TitleBar';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useStored } from '../../../hooks/useStored';
 import type { StackScreenProps } from '../../../navigation/types';
 import { readRouteOutline } from '../../../storage/routeOutline';
 import { RouteView } from './RouteScreen.view';
 
-export function RouteScreen({ navigation, route }: StackScreenProps<'Route'>) {
+export function RouteScreen({ route }: StackScreenProps<'Route'>) {
   const { journeyId, stopId } = route.params;
   const app = useRuntime();
+  const goBack = useGoBack();
   const read = useStored(['routeOutline', journeyId], db =>
     readRouteOutline(db, journeyId),
   );
@@ -25,8 +27,8 @@ export function RouteScreen({ navigation, route }: StackScreenProps<'Route'>) {
   }, [app, shownId]);
 
   useEffect(() => {
-    if (wasDeleted && navigation.isFocused()) navigation.goBack();
-  }, [wasDeleted, navigation]);
+    if (wasDeleted) goBack();
+  }, [wasDeleted, goBack]);
 
   return read.data ? (
     <RouteView

@@ -8,6 +8,7 @@ import type { Translation } from '../../../domain/entities';
 import { LANGUAGE_NAMES } from '../../../domain/languages';
 import { useAction } from '../../../hooks/useAction';
 import { useJourneyHeadlines } from '../../../hooks/useFiling';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useStored } from '../../../hooks/useStored';
 import { joinFacts } from '../../../i18n/joinFacts';
 import type { StackScreenProps } from '../../../navigation/types';
@@ -22,6 +23,7 @@ export function ConversationScreen({
 }: StackScreenProps<'Conversation'>) {
   const { translationId } = route.params;
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const showTurnMenu = useTurnMenu();
   const { data: journeys } = useJourneyHeadlines();
   const read = useStored(['conversation', translationId], db =>
@@ -36,7 +38,7 @@ export function ConversationScreen({
     const survivor =
       chosen.length === 1 && turns?.[index === 0 ? 1 : index - 1];
     if (survivor) navigation.setParams({ translationId: survivor.id });
-    else if (navigation.isFocused()) navigation.goBack();
+    else goBack();
   });
 
   if (!turns) {
