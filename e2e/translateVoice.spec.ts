@@ -85,7 +85,12 @@ test('taps start and stop a recording, and one tap lets the other person reply',
   await recordedFor(page, 1);
   await stop.click();
 
-  await page.getByRole('button', { name: 'Let them reply' }).click();
+  const letThemReply = page.getByRole('button', { name: 'Let them reply' });
+  await letThemReply.click();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByPlaceholder('Type in English')).toBeVisible();
+
+  await letThemReply.click();
   await expect(page.getByText('日本語でお話しください')).toBeVisible();
   await recordedFor(page, 1);
   await stop.click();

@@ -88,6 +88,8 @@ export function useComposer(journey: JourneyHeadline | null) {
     const outcome = await microphone.record(plan, gesture, () =>
       setPending({ ...plan, text: '' }),
     );
+    const wasCancelled = !outcome.ok && !outcome.failure;
+    if (wasCancelled) setReplyPair(null);
     const heard = outcome.ok ? outcome.value : null;
     endTurn(plan, heard?.kind === 'saved');
     if (heard?.kind === 'words') {
