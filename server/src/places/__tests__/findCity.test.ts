@@ -61,6 +61,12 @@ test.each(['Xqzzy', '%', '_', '…', "'; DROP TABLE cities; --"])(
 );
 
 describe('namesakes', () => {
+  test("Ontario's Cambridge is no nearer to a French speaker than England's", async () => {
+    expect(await findCity('Cambridge', 'fr')).toMatchObject({
+      countryCode: 'GB',
+    });
+  });
+
   test('Cambridge offers the one in Massachusetts, with its own point and box', async () => {
     const match = await findCity('Cambridge', 'en');
     expect(match).toMatchObject({ region: 'England', countryCode: 'GB' });

@@ -136,6 +136,7 @@ export const WORLD = {
     geoname(20, 'Seoul', '서울', 37.57, 126.98, 'KR.11', 10_000_000, 'P.PPLC'),
     geoname(21, 'Xi’an', '', 34.26, 108.93, 'CN.26', 9_600_000),
     geoname(22, 'Istanbul', '伊斯坦堡,拜占庭,비잔티움,이스탄불', 41.01, 28.95, 'TR.34', 15_000_000),
+    geoname(23, 'Cambridge', '', 43.36, -80.31, 'CA.08', 100_000),
   ].join(''),
   'admin1CodesASCII.txt': tsv([
     ['JP.22', 'Kyoto', 'Kyoto', 101],

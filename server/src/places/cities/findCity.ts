@@ -17,13 +17,13 @@ const EXACT_BONUS = 2;
 const FIRST_WORDS_BONUS = 1;
 const HOME_BONUS = 0.5;
 
-/** A learner more often means a namesake where their own language is spoken. */
-const HOME_COUNTRIES: Record<Language, string[]> = {
+/** A learner more often means a namesake where their own language is spoken. CA.10 is Quebec. */
+const HOMELANDS: Record<Language, string[]> = {
   en: ['US', 'GB', 'CA', 'AU', 'NZ', 'IE'],
   zh: ['CN', 'TW', 'HK', 'MO', 'SG'],
   ja: ['JP'],
   ko: ['KR'],
-  fr: ['FR', 'BE', 'CH', 'LU', 'MC', 'CA'],
+  fr: ['FR', 'BE', 'CH', 'LU', 'MC', 'CA.10'],
   de: ['DE', 'AT', 'CH', 'LI', 'LU'],
 };
 
@@ -89,8 +89,11 @@ function shortlist(candidates: Candidate[], query: string, lang: Language) {
   const nameBonus = (city: Candidate) =>
     city.exact ? EXACT_BONUS : opensWith(city, words) ? FIRST_WORDS_BONUS : 0;
   // At home a city goes by its main name, or by one in the home script.
-  const homeBonus = ({ countryCode, isMain, key }: Candidate) =>
-    HOME_COUNTRIES[lang].includes(countryCode) && (isMain || !isLatinKey(key))
+  const homeBonus = ({ countryCode, regionCode, isMain, key }: Candidate) =>
+    [countryCode, `${countryCode}.${regionCode}`].some(code =>
+      HOMELANDS[lang].includes(code),
+    ) &&
+    (isMain || !isLatinKey(key))
       ? HOME_BONUS
       : 0;
   const ranked = candidates
